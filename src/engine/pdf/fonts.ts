@@ -1,0 +1,46 @@
+import { create, type Font } from '@cantoo/fontkit';
+import type { PDFDocument, PDFFont } from 'pdf-lib';
+import { loadFont } from '../assets';
+
+export type TextWeight = 'regular' | 'bold';
+
+type PdfLibFontkit = Parameters<PDFDocument['registerFontkit']>[0];
+
+interface ByteEmitter {
+  on(event: string, listener: (bytes: Uint8Array) => void): ByteEmitter;
+}
+
+/** pdf-lib reads a subset as a stream of events. This fontkit gives its bytes at once. */
+function emitterOf(bytes: Uint8Array): ByteEmitter {
+  return {
+    on(event, listener) {
+      if (event !== 'error') listener(bytes);
+      return this;
+    },
+  };
+}
+
+const fontkit = {
+  create(bytes: Uint8Array): Font {
+    const font = create(bytes) as Font;
+    const createSubset = font.createSubset.bind(font);
+    font.createSubset = () => {
+      const subset = createSubset();
+      return Object.assign(subset, { encodeStream: () => emitterOf(subset.encode()) });
+    };
+    return font;
+  },
+};
+
+/** Embeds the letters of Inter that the document ends up using. */
+export async function embedFont(doc: PDFDocument, weight: TextWeight): Promise<PDFFont> {
+  doc.registerFontkit(fontkit as unknown as PdfLibFontkit);
+  // Inter's contextual alternates turn "->" into an arrow, which then extracts as other text.
+  return doc.embedFont(await loadFont(weight), { subset: true, features: { calt: false, liga: false } });
+}
+
+/** The distinct characters of `text` that the font cannot draw. */
+export function missingCharacters(font: PDFFont, text: string): string[] {
+  const drawable = new Set(font.getCharacterSet());
+  return [...new Set(text.replace(/\s/g, ''))].filter((character) => !drawable.has(character.codePointAt(0) ?? 0));
+}

@@ -1,0 +1,2 @@
+export { inspectPdf } from './inspect';
+export { parseAhead } from './open';

@@ -1,0 +1,1 @@
+export { protectPdf, unprotectPdf } from './protect';

@@ -1,0 +1,2 @@
+export { drawPageForScreen } from './screen';
+export { closeSession, openSession } from './sessions';
