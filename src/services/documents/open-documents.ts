@@ -1,0 +1,65 @@
+import type { DocumentRecord } from '@/domain/document';
+import { AppError } from '@/domain/errors';
+import { ignore } from '@/domain/ignore';
+import { once } from '@/domain/once';
+import type { Remote } from '@/engine/host/protocol';
+import type { Session } from '@/engine/render/sessions';
+import type { PdfSource } from '@/engine/types';
+import type { Engine } from '../engine/client';
+
+/** A document whose bytes are in the engine. It holds the password, so it never goes in a route, a key or a store. */
+export interface OpenDocument extends Session {
+  record: DocumentRecord;
+  source: Remote<PdfSource>;
+}
+
+export interface DocumentLease {
+  document: OpenDocument;
+  /** The bytes and the password are forgotten when the last lease is released. */
+  release(): void;
+}
+
+export interface OpenDocuments {
+  /** A document that another screen has open needs no password, and does not cross to the engine again. */
+  acquire(record: DocumentRecord, password?: string): Promise<DocumentLease>;
+}
+
+interface Entry {
+  opening: Promise<Omit<OpenDocument, 'record'>>;
+  leases: number;
+}
+
+export function createOpenDocuments(engine: Engine): OpenDocuments {
+  const entries = new Map<string, Entry>();
+
+  async function open(record: DocumentRecord, password: string | undefined): Entry['opening'] {
+    if (record.needsPassword && !password) throw new AppError('passwordRequired');
+    const source = { bytes: await engine.uploadFile(record.filePath), password };
+    try {
+      return { source, ...(await engine.run('openSession', { source })) };
+    } catch (error) {
+      engine.release(source.bytes);
+      throw error;
+    }
+  }
+
+  return {
+    async acquire(record, password) {
+      const key = `${engine.lives.getState().life}:${record.filePath}`;
+      const entry = entries.get(key) ?? { opening: open(record, password), leases: 0 };
+      entries.set(key, entry);
+      entry.leases++;
+      const opened = await entry.opening.catch((error: unknown) => {
+        entries.delete(key);
+        throw error;
+      });
+      const release = once(() => {
+        if (--entry.leases > 0) return;
+        entries.delete(key);
+        engine.release(opened.source.bytes);
+        engine.run('closeSession', { sessionId: opened.sessionId }).catch(ignore);
+      });
+      return { document: { ...opened, record }, release };
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { DocumentRecord } from '@/domain/document';
+import { withSuffix } from '@/domain/names';
+import type { Destination } from '../library/commit';
+
+/** A new document beside `original`, named "original (label)". */
+export function asCopy(original: DocumentRecord, label: string): Exclude<Destination, { replaces: unknown }> {
+  return { name: withSuffix(original.name, ` (${label})`), source: original.source, stamp: original.stamp };
+}
+
+/** Replaces `original`, unless it is digitally signed: that one stays, and the result is a copy. */
+export function inPlaceOf(original: DocumentRecord, copyLabel: string): Destination {
+  return original.isSigned ? asCopy(original, copyLabel) : { replaces: original };
+}

@@ -1,0 +1,36 @@
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { DocumentOrder, DocumentRecord } from '@/domain/document';
+import { useRuntime } from '../runtime-context';
+
+/** Every query whose key starts with this is refreshed when the library changes. */
+export const DOCUMENTS_KEY = 'documents';
+
+const PAGE_LENGTH = 50;
+
+export interface DocumentList {
+  /** Undefined until the first page has loaded. */
+  documents: DocumentRecord[] | undefined;
+  loadMore(): void;
+}
+
+function flatten({ pages }: { pages: DocumentRecord[][] }): DocumentRecord[] {
+  return pages.flat();
+}
+
+export function useDocumentList(order: DocumentOrder, nameHas = ''): DocumentList {
+  const { library } = useRuntime();
+  const { data, fetchNextPage } = useInfiniteQuery({
+    queryKey: [DOCUMENTS_KEY, 'list', order, nameHas],
+    queryFn: ({ pageParam }) => library.list({ order, nameHas, limit: PAGE_LENGTH, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (last, all) => (last.length === PAGE_LENGTH ? all.length * PAGE_LENGTH : undefined),
+    placeholderData: keepPreviousData,
+    select: flatten,
+  });
+  return { documents: data, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+}
+
+export function useDocumentRecord(id: string): UseQueryResult<DocumentRecord | null> {
+  const { library } = useRuntime();
+  return useQuery({ queryKey: [DOCUMENTS_KEY, 'one', id], queryFn: () => library.find(id), gcTime: 0 });
+}
