@@ -1,0 +1,20 @@
+import type { DeviceServices } from '@/services/contracts/services';
+import { deviceLock } from './device-lock';
+import { EngineHost } from './EngineHost';
+import { files } from './files';
+import { imaging } from './imaging';
+import { photos } from './photos';
+import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
+import { speech } from './speech';
+
+export const browserServices: DeviceServices = {
+  files,
+  EngineHost,
+  sharing,
+  photos,
+  speech,
+  imaging,
+  SignaturePad,
+  deviceLock,
+};

@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ignore } from '@/domain/ignore';
+import type { Services } from '@/services/contracts/services';
+import { createEngine } from '@/services/engine/client';
+import { RuntimeContext } from '@/services/runtime-context';
+import { EngineMount } from './EngineMount';
+import { Navigation } from './Navigation';
+import { queryClient, startUp, type StartUp } from './start-up';
+import { StartUpFailure } from './StartUpFailure';
+import { Themed } from './Themed';
+
+interface AppProps {
+  services: Services;
+  /** An entry point's own additions, which can use the runtime. */
+  children?: ReactNode;
+}
+
+preventAutoHideAsync().catch(ignore);
+
+export function App({ services, children }: AppProps): ReactNode {
+  const [engine] = useState(() => createEngine(services.files));
+  const [started, setStarted] = useState<StartUp>();
+  const start = useCallback(() => void startUp(services, engine).then(setStarted).then(hideSplash), [services, engine]);
+  useEffect(start, [start]);
+
+  return (
+    <GestureHandlerRootView>
+      <EngineMount engine={engine} Host={services.EngineHost} />
+      <SafeAreaProvider>
+        <Themed>
+          {started && 'failure' in started && <StartUpFailure failure={started.failure} onRetry={start} />}
+          {started && 'runtime' in started && (
+            <RuntimeContext value={started.runtime}>
+              <QueryClientProvider client={queryClient}>
+                <Navigation />
+                {children}
+              </QueryClientProvider>
+            </RuntimeContext>
+          )}
+        </Themed>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { Opening } from '@/services/documents/use-open-document';
+import { describeFailure } from '@/services/formats';
+import { EmptyState } from '../EmptyState';
+import { layout } from '../layout';
+import { usePalette } from '../palette';
+import { LockedDocument } from './Unlock';
+
+/** Fills the space of a document that is not open yet. */
+export function OpeningView({ opening }: { opening: Exclude<Opening, { phase: 'open' }> }): ReactNode {
+  const { t } = useTranslation();
+  const { brand } = usePalette();
+  switch (opening.phase) {
+    case 'loading':
+      return <ActivityIndicator size="large" color={brand} aria-label={t('opening')} style={layout.fill} />;
+    case 'locked':
+      return <LockedDocument unlock={opening.unlock} />;
+    case 'failed':
+      return <EmptyState icon="alert-circle" title={t('cannotOpen')} message={describeFailure(opening.failure)} />;
+  }
+}

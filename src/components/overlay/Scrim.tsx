@@ -1,0 +1,38 @@
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { FIXED } from '@/constants/theme';
+import { layout } from '../layout';
+import { useBackButton } from '../use-back-button';
+
+interface ScrimProps {
+  placement: ViewStyle['justifyContent'];
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** Runs from 0 to 1 once the component has mounted. */
+export function useArrival(duration: number): SharedValue<number> {
+  const arrival = useSharedValue(0);
+  useEffect(() => arrival.set(withTiming(1, { duration })), [arrival, duration]);
+  return arrival;
+}
+
+export function Scrim({ placement, onDismiss, children }: ScrimProps): ReactNode {
+  const arrival = useArrival(200);
+  const fade = useAnimatedStyle(() => ({ opacity: arrival.get() }));
+  useBackButton(onDismiss);
+  return (
+    <Animated.View style={[styles.scrim, fade]} onAccessibilityEscape={onDismiss}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={[layout.fill, styles.content, { justifyContent: placement }]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: FIXED.scrim, overflow: 'hidden' },
+  content: { alignItems: 'center', pointerEvents: 'box-none' },
+});

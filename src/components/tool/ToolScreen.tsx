@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { GUTTER } from '@/constants/theme';
+import type { DocumentRecord } from '@/domain/document';
+import type { ToolId } from '@/domain/routes';
+import type { JobControl } from '@/services/jobs/use-job';
+import { Button } from '../Button';
+import { BackHeader } from '../Headers';
+import { layout } from '../layout';
+import { LeaveGuard } from '../overlay/LeaveGuard';
+import { Screen } from '../Screen';
+import { AccessNotice } from './AccessNotice';
+import { FailureCard, SavedDocuments } from './Outcomes';
+import { ProgressCard } from './ProgressCard';
+
+interface ToolAction {
+  /** The tool's verb. */
+  label: string;
+  disabled?: boolean;
+  /** Starts the job. Retry calls it too. */
+  onPress(): void;
+}
+
+type ResultView<Result> = (result: Result) => ReactNode;
+
+type ToolScreenProps<Result> = {
+  tool: ToolId;
+  /** The input's name. */
+  caption?: string;
+  headerActions?: ReactNode;
+  job: Omit<JobControl<Result>, 'start'>;
+  action: ToolAction;
+  /** Leaving asks first. */
+  hasChanges?: boolean;
+  /** For an editor or a list that does its own scrolling and padding. */
+  fillsScreen?: boolean;
+  /** The options. They stay mounted while the job runs. */
+  children: ReactNode;
+} & ([Result] extends [DocumentRecord[]]
+  ? { renderResult?: ResultView<Result> }
+  : { renderResult: ResultView<Result> });
+
+function renderSaved(documents: unknown): ReactNode {
+  return <SavedDocuments documents={documents as DocumentRecord[]} />;
+}
+
+/** Options, then progress, then the result. */
+export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
+  const { tool, caption, headerActions, job, action, hasChanges = false, fillsScreen, children } = props;
+  const renderResult: ResultView<Result> = props.renderResult ?? renderSaved;
+  const { t } = useTranslation('tools');
+  const { state } = job;
+  const showsOptions = state.phase === 'idle' || state.phase === 'cancelled';
+
+  function act(): void {
+    Keyboard.dismiss();
+    action.onPress();
+  }
+
+  return (
+    <Screen>
+      <BackHeader title={t(`${tool}.name`)} caption={caption} actions={showsOptions && headerActions} />
+      <View style={showsOptions ? layout.fill : styles.hidden}>
+        {fillsScreen ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.page}>
+            {children}
+          </ScrollView>
+        )}
+        <View style={styles.footer}>
+          <AccessNotice tool={tool} />
+          <Button {...action} onPress={act} />
+        </View>
+      </View>
+      {!showsOptions && (
+        <ScrollView contentContainerStyle={layout.page}>
+          {state.phase === 'running' && <ProgressCard jobId={state.id} onCancel={job.cancel} />}
+          {state.phase === 'failed' && <FailureCard failure={state.failure} onRetry={act} onBack={job.reset} />}
+          {state.phase === 'done' && renderResult(state.result)}
+        </ScrollView>
+      )}
+      <LeaveGuard hasChanges={hasChanges && state.phase !== 'done'} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12, gap: 8 },
+});

@@ -1,0 +1,5 @@
+import type { Feature } from '@/services/navigation';
+
+export { FilesTab } from './screens/FilesTab';
+
+export const files: Feature = { screens: {} };

@@ -1,0 +1,5 @@
+import type { Feature } from '@/services/navigation';
+
+export { SignaturesTab } from './screens/SignaturesTab';
+
+export const sign: Feature = { screens: {} };

@@ -1,0 +1,1 @@
+export { ToolsTab } from './screens/ToolsTab';

@@ -1,0 +1,33 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sqlite from 'node-sqlite3-wasm';
+import { onTestFinished } from 'vitest';
+
+/** A DatabaseFile on real SQLite, at `path`, which lasts as long as the test. */
+export function nodeDatabaseFile() {
+  const folder = mkdtempSync(join(tmpdir(), 'quirelock-'));
+  const path = join(folder, 'library.db');
+  let database;
+  const close = () => database?.isOpen && database.close();
+  onTestFinished(() => {
+    close();
+    rmSync(folder, { recursive: true });
+  });
+  return {
+    path,
+    async open() {
+      // As after a restart: the last run's connection is gone, with any transaction that it had begun.
+      close();
+      const opened = (database = new sqlite.Database(path));
+      opened.exec('PRAGMA synchronous = OFF');
+      return {
+        exec: async (statements) => opened.exec(statements),
+        run: async (statement, values) => opened.run(statement, values),
+        all: async (statement, values) => opened.all(statement, values),
+        close: async () => opened.close(),
+      };
+    },
+    erase: async () => rmSync(path, { force: true }),
+  };
+}

@@ -1,0 +1,4 @@
+import { provideAssets } from '@/engine/assets';
+import { nodeAssets } from '../../dev/engine/node-assets';
+
+provideAssets(nodeAssets);
