@@ -1,1 +1,1 @@
-export {};
+export { detectEdges } from './detect';
