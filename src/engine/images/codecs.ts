@@ -3,30 +3,36 @@ import encodeJpegBuffer, { init as initJpegEncoder } from '@jsquash/jpeg/encode'
 import decodePngBuffer, { init as initPngDecoder } from '@jsquash/png/decode';
 import encodePngBuffer, { init as initPngEncoder } from '@jsquash/png/encode';
 import { AppError, failingAs } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
 import { once } from '@/domain/once';
 import { loadWasm } from '../assets';
 import type { Pixels } from '../types';
+import { readImageHeader } from './header';
+import { turnUpright } from './orientation';
+
+export { imageTypeOf } from './header';
 
 export type JpegOptions = NonNullable<Parameters<typeof encodeJpegBuffer>[1]>;
+
+const MEGAPIXEL = 1_000_000;
 
 const startJpegDecoder = once(async () => initJpegDecoder({ module: await loadWasm('jpegDecoder') }));
 const startJpegEncoder = once(async () => initJpegEncoder({ module: await loadWasm('jpegEncoder') }));
 const startPngDecoder = once(async () => initPngDecoder({ module: await loadWasm('png') }));
 const startPngEncoder = once(async () => initPngEncoder({ module: await loadWasm('png') }));
 
-/** Judged by content: pickers hand over HEIC files under a JPEG's name. */
-export function imageTypeOf(bytes: Uint8Array): 'jpeg' | 'png' {
-  if (bytes[0] === 0xff && bytes[1] === 0xd8) return 'jpeg';
-  if (bytes[0] === 0x89 && bytes[1] === 0x50) return 'png';
-  throw new AppError(bytes.length === 0 ? 'emptyFile' : 'unsupportedImage');
-}
-
-/** The picture, upright. */
+/** The picture, upright. One that is too large to hold is refused from its header. */
 export function decodeImage(bytes: Uint8Array): Promise<Pixels> {
   return failingAs('damagedImage', async () => {
+    const header = readImageHeader(bytes);
+    if (header.width * header.height > LIMITS.imagePixels) {
+      throw new AppError('imageTooLarge', { limit: LIMITS.imagePixels / MEGAPIXEL });
+    }
     const { buffer } = new Uint8Array(bytes);
-    if (imageTypeOf(bytes) === 'png') return startPngDecoder().then(() => decodePngBuffer(buffer));
-    return startJpegDecoder().then(() => decodeJpegBuffer(buffer, { preserveOrientation: true }));
+    const [start, decode] =
+      header.type === 'png' ? [startPngDecoder, decodePngBuffer] : [startJpegDecoder, decodeJpegBuffer];
+    await start();
+    return turnUpright(await decode(buffer), header);
   });
 }
 
