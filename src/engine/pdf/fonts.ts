@@ -1,4 +1,4 @@
-import { create, type Font } from '@cantoo/fontkit';
+import { create, type Font, type GlyphRun } from '@cantoo/fontkit';
 import type { PDFDocument, PDFFont } from 'pdf-lib';
 import { loadFont } from '../assets';
 
@@ -28,15 +28,21 @@ const fontkit = {
       const subset = createSubset();
       return Object.assign(subset, { encodeStream: () => emitterOf(subset.encode()) });
     };
+    // pdf-lib takes only the glyphs from a layout. Shaping is slow, and turns "->" into an arrow that extracts as such.
+    font.layout = (text) => ({ glyphs: font.glyphsForString(text) }) as GlyphRun;
     return font;
   },
 };
 
-/** Embeds the letters of Inter that the document ends up using. */
+/** Inter's outlines and metrics. It lays text out as a font from `embedFont` does. */
+export async function openTypeface(weight: TextWeight): Promise<Font> {
+  return fontkit.create(await loadFont(weight));
+}
+
+/** Embeds the letters of Inter that the document ends up using: one glyph a character, with no kerning. */
 export async function embedFont(doc: PDFDocument, weight: TextWeight): Promise<PDFFont> {
   doc.registerFontkit(fontkit as unknown as PdfLibFontkit);
-  // Inter's contextual alternates turn "->" into an arrow, which then extracts as other text.
-  return doc.embedFont(await loadFont(weight), { subset: true, features: { calt: false, liga: false } });
+  return doc.embedFont(await loadFont(weight), { subset: true });
 }
 
 /** The distinct characters of `text` that the font cannot draw. */
