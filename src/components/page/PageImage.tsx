@@ -1,12 +1,17 @@
-import { Image } from 'expo-image';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { FIXED } from '@/constants/theme';
-import { ignore } from '@/domain/ignore';
 import type { OpenDocument } from '@/services/documents/open-documents';
-import { useRuntime } from '@/services/runtime-context';
+import { wholePageWidthPx } from '@/services/rendering/tiles';
+import { usePagePicture } from '@/services/rendering/use-page-picture';
+import { Icon } from '../Icon';
+import { Label } from '../Label';
 import { layout } from '../layout';
+import { usePalette } from '../palette';
+import { DrawnPicture } from './DrawnPicture';
+
+const MIN_WIDTH_FOR_WORDS = 160;
 
 interface PageImageProps {
   document: OpenDocument;
@@ -14,30 +19,58 @@ interface PageImageProps {
   page: number;
   /** On screen. The height follows from the page's shape. */
   width: number;
-  /** Thumbnails are drawn after every page that is in view. */
+  /** Drawn after the pages that are in view. */
+  isOutOfView?: boolean;
+  /** Drawn last of all. */
   isThumbnail?: boolean;
 }
 
-export function PageImage({ document: { sessionId, pageSizes }, page, width }: PageImageProps): ReactNode {
-  const { t } = useTranslation();
-  const { engine } = useRuntime();
-  const [uri, setUri] = useState<string>();
-  const widthPx = PixelRatio.getPixelSizeForLayoutSize(width);
-  const size = pageSizes[page - 1];
-  useEffect(() => {
-    engine.run('drawPageForScreen', { sessionId, page, widthPx }).then(setUri, ignore);
-  }, [engine, sessionId, page, widthPx]);
+function Undrawable({ page, width }: Pick<PageImageProps, 'page' | 'width'>): ReactNode {
+  const { t } = useTranslation('viewer');
+  const { mutedWash } = usePalette();
+  const message = t('cannotDraw', { page });
   return (
-    <View style={{ width, height: (width * size.height) / size.width, backgroundColor: FIXED.paper }}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          cachePolicy="none"
-          contentFit="fill"
+    <View
+      accessible
+      role="img"
+      aria-label={message}
+      style={[layout.centered, styles.undrawable, { backgroundColor: mutedWash }]}
+    >
+      <Icon name="alert-triangle" color="muted" />
+      {width >= MIN_WIDTH_FOR_WORDS && (
+        <Label type="hint" color="muted" centered>
+          {message}
+        </Label>
+      )}
+    </View>
+  );
+}
+
+export const PageImage = memo(function PageImage(props: PageImageProps): ReactNode {
+  const { document, page, width, isOutOfView, isThumbnail } = props;
+  const { t } = useTranslation();
+  const { sessionId, pageSizes } = document;
+  const shape = pageSizes[page - 1];
+  const widthPx = wholePageWidthPx(shape, width * PixelRatio.get());
+  const pageUrgency = isOutOfView ? 'near' : 'visible';
+  const picture = usePagePicture({ sessionId, page, widthPx }, isThumbnail ? 'thumbnail' : pageUrgency);
+  return (
+    <View style={[styles.paper, { width, height: (width * shape.height) / shape.width }]}>
+      {picture === null && <Undrawable page={page} width={width} />}
+      {picture && (
+        <DrawnPicture
+          uri={picture}
+          recyclingKey={`${sessionId}:${page}`}
+          accessible={!isThumbnail}
           accessibilityLabel={t('page', { page })}
           style={layout.fill}
         />
       )}
     </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  paper: { backgroundColor: FIXED.paper, pointerEvents: 'none' },
+  undrawable: { flex: 1, gap: 8, overflow: 'hidden' },
+});
