@@ -3,6 +3,7 @@ import { deviceLock } from './device-lock';
 import { EngineHost } from './EngineHost';
 import { files } from './files';
 import { imaging } from './imaging';
+import { inbox } from './inbox';
 import { photos } from './photos';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
@@ -17,4 +18,5 @@ export const browserServices: DeviceServices = {
   imaging,
   SignaturePad,
   deviceLock,
+  inbox,
 };

@@ -6,6 +6,7 @@ import { LayerHost } from '@/components/overlay/layers';
 import { ToastHost } from '@/components/overlay/Toast';
 import { usePalette } from '@/components/palette';
 import type { Routes } from '@/domain/routes';
+import { LockGate } from '@/features/lock';
 import { FEATURES } from './features';
 import { Tabs } from './Tabs';
 
@@ -17,17 +18,19 @@ export function Navigation(): ReactNode {
   const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: canvas } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <LayerHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-          <Stack.Screen name="tabs" component={Tabs} />
-          {SCREENS.map(([name, screen]) => (
-            <Stack.Screen key={name} name={name} component={screen} />
-          ))}
-        </Stack.Navigator>
-      </LayerHost>
-      {FEATURES.map(({ Resident }, index) => Resident && <Resident key={index} />)}
-      <PasswordPromptHost />
-      <ToastHost />
+      <LockGate>
+        <LayerHost>
+          <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="tabs" component={Tabs} />
+            {SCREENS.map(([name, screen]) => (
+              <Stack.Screen key={name} name={name} component={screen} />
+            ))}
+          </Stack.Navigator>
+        </LayerHost>
+        {FEATURES.map(({ Resident }, index) => Resident && <Resident key={index} />)}
+        <PasswordPromptHost />
+        <ToastHost />
+      </LockGate>
     </NavigationContainer>
   );
 }

@@ -2,7 +2,6 @@ import { compress } from '@/features/compress';
 import { convert } from '@/features/convert';
 import { files } from '@/features/files';
 import { listen } from '@/features/listen';
-import { lock } from '@/features/lock';
 import { pages } from '@/features/pages';
 import { paywall } from '@/features/paywall';
 import { protect } from '@/features/protect';
@@ -22,7 +21,6 @@ export const FEATURES: Feature[] = [
   convert,
   files,
   listen,
-  lock,
   pages,
   paywall,
   protect,

@@ -6,7 +6,7 @@ import { useRuntime } from '@/services/runtime-context';
 
 export function AdBanner(): ReactNode {
   const { adSlot, access } = useRuntime();
-  const isOnline = useStore(access.state, (state) => state.isOnline);
+  const isOnline = useStore(access.state, (state) => state.isKnown && state.isOnline);
   const isPro = useIsPro();
   const isFocused = useIsFocused();
   return adSlot && isOnline && isFocused && !isPro && <adSlot.Banner />;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GUTTER } from '@/constants/theme';
+import { GUTTER, TAB_GUTTER } from '@/constants/theme';
 
 /** Arrangements that most screens need. */
 export const layout = StyleSheet.create({
@@ -12,4 +12,7 @@ export const layout = StyleSheet.create({
   /** A name over its caption, filling the rest of a row. */
   rowText: { flex: 1, gap: 2 },
   page: { padding: GUTTER, gap: 16 },
+  tabPage: { padding: TAB_GUTTER, gap: 8 },
+  /** Pinned under a scrolling page. */
+  footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12, gap: 8 },
 });

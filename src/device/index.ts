@@ -4,6 +4,7 @@ import { deviceLock } from './device-lock';
 import { EngineHost } from './EngineHost';
 import { files } from './files';
 import { imaging } from './imaging';
+import { inbox } from './inbox';
 import { photos } from './photos';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
@@ -18,4 +19,5 @@ export const phoneServices: DeviceServices = {
   imaging,
   SignaturePad,
   deviceLock,
+  inbox,
 };

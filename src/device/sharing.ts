@@ -1,16 +1,17 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '@/services/contracts/sharing';
+import { onErrand } from '@/services/errands';
 import { toUri } from './files';
 
 export const sharing: Sharing = {
   async shareFiles(paths, mimeType) {
-    if (paths.length === 1) return shareAsync(toUri(paths[0]), { mimeType });
+    if (paths.length === 1) return onErrand(() => shareAsync(toUri(paths[0]), { mimeType }));
     // Expo Go lacks this module, and merely importing it throws there.
     const { default: shareSheet } = await import('react-native-share');
-    await shareSheet.open({ urls: paths.map(toUri), type: mimeType, failOnCancel: false });
+    await onErrand(() => shareSheet.open({ urls: paths.map(toUri), type: mimeType, failOnCancel: false }));
   },
   async shareText(subject, message) {
-    await Share.share({ title: subject, message }, { subject });
+    await onErrand(() => Share.share({ title: subject, message }, { subject }));
   },
 };

@@ -33,6 +33,7 @@ export const ERROR_CODES = [
   'redactionIncomplete',
   'nothingToRedact',
   'damagedArchive',
+  'splitTooLarge',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { PickedFile } from '@/domain/routes';
+import { onErrand } from './errands';
 
 export const MIME_TYPES = {
   pdf: ['application/pdf'],
@@ -24,12 +25,14 @@ export const PHOTO_OPTIONS: ImagePickerOptions = {
 /** None if the user cancels. */
 export async function pickFiles(mimeTypes: string[], { multiple = false } = {}): Promise<PickedFile[]> {
   // iOS always makes a copy of its own. Asked for another, it never tells where the first one is.
-  const { assets } = await getDocumentAsync({
-    type: mimeTypes,
-    multiple,
-    copyToCacheDirectory: Platform.OS !== 'ios',
-    base64: false,
-  });
+  const { assets } = await onErrand(() =>
+    getDocumentAsync({
+      type: mimeTypes,
+      multiple,
+      copyToCacheDirectory: Platform.OS !== 'ios',
+      base64: false,
+    }),
+  );
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 
@@ -39,6 +42,8 @@ export function photosOf({ assets }: ImagePickerResult): PickedFile[] {
 
 export async function pickPhotos({ multiple = false } = {}): Promise<PickedFile[]> {
   return photosOf(
-    await launchImageLibraryAsync({ ...PHOTO_OPTIONS, allowsMultipleSelection: multiple, orderedSelection: true }),
+    await onErrand(() =>
+      launchImageLibraryAsync({ ...PHOTO_OPTIONS, allowsMultipleSelection: multiple, orderedSelection: true }),
+    ),
   );
 }

@@ -5,12 +5,14 @@ import type { Engine } from './engine/client';
 import { createJobRunner, type JobRunner } from './jobs/runner';
 import type { DatabaseFile } from './library/database';
 import { openLibrary, type Library } from './library/library';
+import { createPagePictures, type PagePictures } from './rendering/page-pictures';
 
 /** The handed-in services, and what the app builds on them. */
 export interface Runtime extends Services {
   engine: Engine;
   library: Library;
   openDocuments: OpenDocuments;
+  pagePictures: PagePictures;
   access: AccessService;
   jobs: JobRunner;
 }
@@ -34,5 +36,7 @@ export async function openRuntime({
     openAccess(services, accessSurroundings),
   ]);
   const jobs = createJobRunner({ files, engine, library }, access);
-  return { ...services, engine, library, access, jobs, openDocuments: createOpenDocuments(engine) };
+  const pagePictures = createPagePictures(engine);
+  const openDocuments = createOpenDocuments(engine, pagePictures.forget);
+  return { ...services, engine, library, access, jobs, pagePictures, openDocuments };
 }

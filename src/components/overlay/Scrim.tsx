@@ -1,21 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { FIXED } from '@/constants/theme';
 import { layout } from '../layout';
+import { useArrival } from '../use-arrival';
 import { useBackButton } from '../use-back-button';
 
 interface ScrimProps {
   placement: ViewStyle['justifyContent'];
   onDismiss(): void;
   children: ReactNode;
-}
-
-/** Runs from 0 to 1 once the component has mounted. */
-export function useArrival(duration: number): SharedValue<number> {
-  const arrival = useSharedValue(0);
-  useEffect(() => arrival.set(withTiming(1, { duration })), [arrival, duration]);
-  return arrival;
 }
 
 export function Scrim({ placement, onDismiss, children }: ScrimProps): ReactNode {

@@ -12,8 +12,9 @@ import { layout } from '../layout';
 import { usePalette } from '../palette';
 import { MenuRow } from '../Rows';
 import { Tappable, type TappableProps } from '../Tappable';
+import { useArrival } from '../use-arrival';
 import { Layer } from './layers';
-import { Scrim, useArrival } from './Scrim';
+import { Scrim } from './Scrim';
 
 interface SheetProps {
   title: string;

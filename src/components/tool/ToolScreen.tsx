@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/constants/theme';
 import type { DocumentRecord } from '@/domain/document';
 import type { ToolId } from '@/domain/routes';
 import type { JobControl } from '@/services/jobs/use-job';
@@ -69,7 +68,7 @@ export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
             {children}
           </ScrollView>
         )}
-        <View style={styles.footer}>
+        <View style={layout.footer}>
           <AccessNotice tool={tool} />
           <Button {...action} onPress={act} />
         </View>
@@ -88,5 +87,4 @@ export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12, gap: 8 },
 });

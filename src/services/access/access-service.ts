@@ -24,14 +24,18 @@ export interface AccessSurroundings {
 }
 
 export interface AccessState extends Standing {
+  /** False until the vendors have answered once, so that PRO never sees an ad while they do. */
+  isKnown: boolean;
   jobsSinceAd: number;
 }
 
-export interface AccessService {
+export interface AccessService extends Pick<AccessSurroundings, 'isConnected'> {
   /** As last learnt. Screens show it; jobs do not rely on it. */
   state: StoreApi<AccessState>;
   /** Asks the vendors again. */
   refresh(): Promise<void>;
+  /** Lets the screens see a midnight or an expiry that has passed. */
+  noteTime(): void;
   /** The verdict for a job that is about to start. */
   check(terms: ToolTerms): Promise<Access>;
   /** Counts a saved job. It never rejects, since the user's work is done. */
@@ -52,6 +56,7 @@ export async function openAccess(
     usage: null,
     isOnline: true,
     now: new Date(),
+    isKnown: false,
     jobsSinceAd: 0,
   }));
   const isPro = (): boolean => isProAt(state.getState().entitlement, new Date());
@@ -87,11 +92,17 @@ export async function openAccess(
   return {
     state,
     adopt,
+    noteTime: () => state.setState({ now: new Date() }),
+    isConnected: surroundings.isConnected,
     async refresh() {
       await refreshEntitlement();
       await refreshFreeTier();
+      state.setState({ isKnown: true });
     },
     async check(terms) {
+      // A subscription that ran out while the app was open may have been renewed.
+      const hasLapsed = state.getState().entitlement?.isPro && !isPro();
+      if (hasLapsed && (terms.meter || terms.isEarlyAccess)) await refreshEntitlement();
       if (terms.meter) await refreshFreeTier();
       return decideAccess(terms, { ...state.getState(), now: new Date() });
     },

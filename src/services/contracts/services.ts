@@ -2,6 +2,7 @@ import type { DeviceLock } from './device-lock';
 import type { EngineHost } from './engine-host';
 import type { FileStore } from './file-store';
 import type { Imaging } from './imaging';
+import type { Inbox } from './inbox';
 import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 import type { SignaturePad } from './signature-pad';
@@ -18,6 +19,7 @@ export interface DeviceServices {
   imaging: Imaging;
   SignaturePad: SignaturePad;
   deviceLock: DeviceLock;
+  inbox: Inbox;
 }
 
 /** A vendor that is not handed in is no part of that build. */

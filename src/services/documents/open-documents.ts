@@ -29,7 +29,7 @@ interface Entry {
   leases: number;
 }
 
-export function createOpenDocuments(engine: Engine): OpenDocuments {
+export function createOpenDocuments(engine: Engine, onClose: (sessionId: number) => void): OpenDocuments {
   const entries = new Map<string, Entry>();
 
   async function open(record: DocumentRecord, password: string | undefined): Entry['opening'] {
@@ -57,6 +57,7 @@ export function createOpenDocuments(engine: Engine): OpenDocuments {
         if (--entry.leases > 0) return;
         entries.delete(key);
         engine.release(opened.source.bytes);
+        onClose(opened.sessionId);
         engine.run('closeSession', { sessionId: opened.sessionId }).catch(ignore);
       });
       return { document: { ...opened, record }, release };

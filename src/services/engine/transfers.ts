@@ -15,6 +15,11 @@ export interface TransferOptions {
   onProgress?: ReportProgress;
 }
 
+export interface ByteRange {
+  start: number;
+  length: number;
+}
+
 export interface UploadOptions extends TransferOptions {
   /** A larger file is refused before any of it is read. */
   limitBytes?: number;
@@ -23,6 +28,7 @@ export interface UploadOptions extends TransferOptions {
 /** Bytes cross as base64, which this thread only passes on. */
 export interface Transfers {
   uploadFile(location: string, options?: UploadOptions): Promise<BytesHandle>;
+  uploadRange(location: string, range: ByteRange, options?: TransferOptions): Promise<BytesHandle>;
   uploadBase64(base64: string, options?: TransferOptions): Promise<BytesHandle>;
   /** Appends, so `path` is normally a new one. */
   downloadFile(handle: BytesHandle, path: string, options?: TransferOptions): Promise<void>;
@@ -64,6 +70,15 @@ export function createTransfers(files: FileStore, page: () => EngineConnection['
     }
   }
 
+  function uploadRange(
+    location: string,
+    { start, length }: ByteRange,
+    options: TransferOptions = {},
+  ): Promise<BytesHandle> {
+    const read: ReadChunk = (offset, size) => files.readBase64(location, start + offset, size);
+    return failingAs('fileMissing', () => upload(length, read, options));
+  }
+
   function download(handle: BytesHandle, write: WriteChunk, options: TransferOptions = {}): Promise<void> {
     const read: ReadChunk = (offset, length) => page().read(handle, offset, length);
     return failingAs('storageFailed', () => pump(handle.size, read, write, options));
@@ -71,11 +86,12 @@ export function createTransfers(files: FileStore, page: () => EngineConnection['
 
   return {
     release,
+    uploadRange,
     uploadFile: (location, { limitBytes = LIMITS.pdfBytes, ...options } = {}) =>
       failingAs('fileMissing', async () => {
         const size = await requireSize(files, location);
         checkFileSize(size, limitBytes);
-        return upload(size, (offset, length) => files.readBase64(location, offset, length), options);
+        return uploadRange(location, { start: 0, length: size }, options);
       }),
     uploadBase64(base64, options = {}) {
       const padding = base64.slice(-2).split('=').length - 1;

@@ -1,9 +1,9 @@
 import type { DocumentRecord } from '@/domain/document';
 import { withSuffix } from '@/domain/names';
-import type { Destination } from '../library/commit';
+import type { Destination, NewDocument } from '../library/commit';
 
 /** A new document beside `original`, named "original (label)". */
-export function asCopy(original: DocumentRecord, label: string): Exclude<Destination, { replaces: unknown }> {
+export function asCopy(original: DocumentRecord, label: string): NewDocument {
   return { name: withSuffix(original.name, ` (${label})`), source: original.source, stamp: original.stamp };
 }
 

@@ -4,6 +4,7 @@ import type { BytesHandle, Remote } from '@/engine/host/protocol';
 import type { ReportProgress, SavedPdf } from '@/engine/types';
 import type { FileStore } from '../contracts/file-store';
 import type { Engine, EngineWorker, RunOperation } from '../engine/client';
+import type { ByteRange } from '../engine/transfers';
 import type { Destination, Draft } from '../library/commit';
 import type { Library } from '../library/library';
 import { requireFreeSpace } from '../storage/checks';
@@ -23,6 +24,7 @@ export interface Job {
   /** Runs an operation on this job's own worker. */
   run: RunOperation;
   uploadFile(location: string, limitBytes?: number): Promise<BytesHandle>;
+  uploadRange(location: string, range: ByteRange): Promise<BytesHandle>;
   uploadBase64(base64: string): Promise<BytesHandle>;
   /** Frees bytes before the job's end does. */
   release(handle: BytesHandle): void;
@@ -107,6 +109,8 @@ export function openJob(
     run: async (name, input) => worker.run(name, input, begin('working')),
     uploadFile: async (location, limitBytes) =>
       keep(await engine.uploadFile(location, { limitBytes, signal, onProgress: begin('reading') })),
+    uploadRange: async (location, range) =>
+      keep(await engine.uploadRange(location, range, { signal, onProgress: begin('reading') })),
     uploadBase64: async (base64) => keep(await engine.uploadBase64(base64, { signal, onProgress: begin('reading') })),
     release: engine.release,
     stage: async (handle) => stage(handle, begin('saving')),

@@ -8,7 +8,15 @@ import type { Database, Sql } from './database';
 import { dispose, markForDisposal, unmarkForDisposal } from './disposals';
 import { findRecord, freeName, insertRecord, updateRecord } from './records';
 
-export type Destination = { name: string; source: DocumentOrigin; stamp?: Stamp } | { replaces: DocumentRecord };
+export interface NewDocument {
+  name: string;
+  source: DocumentOrigin;
+  stamp?: Stamp;
+  /** What a document from an exported archive had before. */
+  restored?: Partial<Pick<DocumentRecord, 'createdAt' | 'updatedAt' | 'isFavourite' | 'lastPage'>>;
+}
+
+export type Destination = NewDocument | { replaces: DocumentRecord };
 
 /** A whole PDF in the staging folder, and what it is to become. */
 export interface Draft {
@@ -47,6 +55,7 @@ async function record(sql: Sql, { id, filePath, sizeBytes, facts, destination }:
     lastPage: 1,
     isFavourite: false,
     deletedAt: null,
+    ...destination.restored,
   };
   await insertRecord(sql, added);
   return added;

@@ -7,6 +7,7 @@ const DOCUMENTS_SCHEMA = `
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     foldedName TEXT NOT NULL,
+    sortName TEXT NOT NULL DEFAULT '',
     filePath TEXT NOT NULL UNIQUE,
     pageCount INTEGER NOT NULL,
     sizeBytes INTEGER NOT NULL,
@@ -26,6 +27,7 @@ const DOCUMENTS_SCHEMA = `
   );
   CREATE INDEX documentsByDate ON documents (deletedAt, updatedAt);
   CREATE INDEX documentsByName ON documents (deletedAt, foldedName);
+  CREATE INDEX documentsBySortName ON documents (deletedAt, sortName);
   CREATE INDEX documentsBySize ON documents (deletedAt, sizeBytes);
 
   CREATE TABLE disposals (path TEXT PRIMARY KEY);

@@ -8,6 +8,8 @@ export const FOLDERS = {
   derived: 'cache/derived',
   /** Named copies for the share sheet, in a folder for each document or job. Emptied at launch. */
   shared: 'cache/shared',
+  /** The latest Export all, which holds every document. */
+  exported: 'cache/shared/export',
 } as const;
 
 /** Where the native pickers and the camera leave their copies. Emptied at launch. */
@@ -28,5 +30,5 @@ export function parseDocumentPath(path: string): { id: string; revision: number 
 
 /** The folders that go when a document is replaced or deleted. */
 export function cacheFoldersOf(documentId: string): string[] {
-  return [`${FOLDERS.derived}/${documentId}`, `${FOLDERS.shared}/${documentId}`];
+  return [`${FOLDERS.derived}/${documentId}`, `${FOLDERS.shared}/${documentId}`, FOLDERS.exported];
 }

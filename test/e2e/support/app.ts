@@ -24,7 +24,7 @@ export async function launch(page, { tier = 'pro', settings = {}, dev = {} } = {
     settings: { version: 1, state: settings },
     dev: {
       version: 0,
-      state: { hasVendors: tier !== 'none', purchasedPlan: tier === 'pro' ? 'yearly' : null, ...dev },
+      state: { hasVendors: tier !== 'none', entitlement: { isPro: tier === 'pro' }, showsPanel: false, ...dev },
     },
   };
   await page.addInitScript((entries) => {

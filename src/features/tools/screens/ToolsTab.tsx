@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Accordion } from '@/components/Accordion';
 import { HeaderCard } from '@/components/Headers';
 import { IconTile } from '@/components/Icon';
+import { layout } from '@/components/layout';
 import { AccessNotice } from '@/components/tool/AccessNotice';
-import { TAB_GUTTER } from '@/constants/theme';
 import { CATEGORIES, CATEGORY_IDS, TOOLS } from '@/constants/tools';
 import { useAccess, useVisibleTools } from '@/services/access/hooks';
 import { ToolRow } from '../components/ToolRow';
@@ -17,7 +17,7 @@ export function ToolsTab(): ReactNode {
   return (
     <>
       <HeaderCard title={t('common:tabs.tools')} />
-      <ScrollView contentContainerStyle={styles.categories}>
+      <ScrollView contentContainerStyle={layout.tabPage}>
         <AccessNotice tool="scan" />
         {!isOffline && <AccessNotice tool="protect" />}
         {CATEGORY_IDS.map((category) => (
@@ -38,5 +38,3 @@ export function ToolsTab(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ categories: { padding: TAB_GUTTER, gap: 8 } });
