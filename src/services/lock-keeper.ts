@@ -47,9 +47,8 @@ export function createLockKeeper(
   return {
     unlock,
     noteLeft() {
-      // Android's passcode prompt is a screen of its own. Counting it would ask again after every Cancel.
-      if (isAsking) return;
-      if (isOnErrand()) leftOnErrandAt ??= Date.now();
+      // Android's passcode prompt is a screen of its own. Were it no errand, every Cancel would bring it back.
+      if (isAsking || isOnErrand()) leftOnErrandAt ??= Date.now();
       else lock();
     },
     async noteReturned() {

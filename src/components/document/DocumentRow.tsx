@@ -1,49 +1,49 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, type Tone } from '@/constants/theme';
-import type { DocumentRecord, Stamp } from '@/domain/document';
-import { formatDate, formatSize } from '@/services/formats';
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
+import { GUTTER } from '@/constants/theme';
+import type { DocumentRecord } from '@/domain/document';
 import { Label } from '../Label';
 import { layout } from '../layout';
 import { Tappable, type TappableProps } from '../Tappable';
+import { DocumentMarks, useDocumentWords } from './DocumentMarks';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
-interface DocumentRowProps extends Omit<TappableProps, 'label' | 'children'> {
+export interface DocumentRowProps extends Omit<TappableProps, 'label' | 'children'> {
   document: DocumentRecord;
+  /** Takes the place of the pages, size and date. */
+  caption?: string;
+  /** Shown under the caption. */
+  detail?: ReactNode;
   /** Shown at the end of the press area. */
   mark?: ReactNode;
   /** Controls at the row's end, outside its own press area. */
   children?: ReactNode;
 }
 
-const STAMP_TONES: Record<Exclude<Stamp, 'none'>, Tone> = { confidential: 'danger', draft: 'muted', private: 'brand' };
-
-export function DocumentRow({ document, mark, children, style, ...tappable }: DocumentRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { name, pageCount, sizeBytes, updatedAt, isEncrypted, stamp } = document;
-  const caption = [t('pageCount', { count: pageCount }), formatSize(sizeBytes), formatDate(updatedAt)].join(' • ');
+export function DocumentRow(props: DocumentRowProps): ReactNode {
+  const { document, caption, detail, mark, children, style, ...tappable } = props;
+  const words = useDocumentWords(document, caption);
   return (
     <View style={[styles.row, style]}>
-      <Tappable kind="row" label={name} accessibilityHint={caption} {...tappable} style={[layout.row, styles.summary]}>
+      <Tappable
+        kind="row"
+        label={document.name}
+        accessibilityHint={words.hint}
+        {...tappable}
+        style={[layout.row, styles.summary]}
+      >
         <DocumentThumbnail document={document} size={44} />
         <View style={layout.rowText}>
           <View style={layout.tightRow}>
             <Label type="name" numberOfLines={1} ellipsizeMode="middle">
-              {name}
+              {document.name}
             </Label>
-            {isEncrypted && (
-              <View role="img" aria-label={t('protected')}>
-                <Icon name="lock" size={14} color="muted" />
-              </View>
-            )}
-            {stamp !== 'none' && <Badge text={t(`stamps.${stamp}`)} tone={STAMP_TONES[stamp]} />}
+            <DocumentMarks document={document} />
           </View>
           <Label type="caption" color="muted">
-            {caption}
+            {words.caption}
           </Label>
+          {detail}
         </View>
         {mark && <View style={styles.mark}>{mark}</View>}
       </Tappable>

@@ -1,5 +1,6 @@
 import type { DocumentRecord } from '@/domain/document';
 import { failingAs } from '@/domain/errors';
+import { fileNameOf } from '@/domain/file-names';
 import type { DeviceServices } from '../contracts/services';
 import { FOLDERS } from '../storage/paths';
 
@@ -11,7 +12,7 @@ export function shareDocuments(
   return failingAs('storageFailed', async () => {
     const copies: string[] = [];
     for (const { id, name, filePath } of documents) {
-      const copy = `${FOLDERS.shared}/${id}/${name}.pdf`;
+      const copy = `${FOLDERS.shared}/${id}/${fileNameOf(name, '.pdf')}`;
       await files.remove(`${FOLDERS.shared}/${id}`);
       await files.copy(filePath, copy);
       copies.push(copy);

@@ -1,20 +1,22 @@
 import pLimit from 'p-limit';
-import type { DocumentOrder, DocumentRecord } from '@/domain/document';
+import type { DocumentOrder, DocumentRecord, PdfFacts } from '@/domain/document';
 import { failingAs } from '@/domain/errors';
 import { fold } from '@/domain/fold';
-import { ignore } from '@/domain/ignore';
 import type { FileStore } from '../contracts/file-store';
 import { FOLDERS, PICKER_FOLDERS } from '../storage/paths';
-import { commitDrafts, pathsOf, type Draft } from './commit';
+import { commitDrafts, type Draft } from './commit';
 import { openDatabase, type Database, type DatabaseFile } from './database';
-import { dispose, finishDisposals, markForDisposal } from './disposals';
-import { findRecord, freeName, selectRecords, updateRecord } from './records';
+import { eraseDocuments, findExpired, restoreDocuments, trashDocuments } from './deletion';
+import { finishDisposals } from './disposals';
+import { findRecord, freeName, ORDER_CLAUSES, selectRecords, updateRecord } from './records';
 
 export interface Listing {
   order: DocumentOrder;
-  nameHas: string;
-  limit: number;
-  offset: number;
+  nameHas?: string;
+  favouritesOnly?: boolean;
+  /** Without one, every document. */
+  limit?: number;
+  offset?: number;
 }
 
 /** The one writer of documents. */
@@ -22,21 +24,27 @@ export interface Library {
   /** For the services that keep tables of their own beside the documents. */
   database: Database;
   list(listing: Listing): Promise<DocumentRecord[]>;
+  /** Recently deleted, the latest first. */
+  listTrashed(): Promise<DocumentRecord[]>;
   find(id: string): Promise<DocumentRecord | null>;
   commit(drafts: Draft[]): Promise<DocumentRecord[]>;
   rename(id: string, name: string): Promise<void>;
+  setFavourite(id: string, isFavourite: boolean): Promise<void>;
+  correctFacts(id: string, facts: PdfFacts): Promise<void>;
   rememberPage(id: string, page: number): Promise<void>;
+  /** Moves to Recently deleted. */
+  trash(ids: string[]): Promise<void>;
+  restore(ids: string[]): Promise<void>;
   /** Deletes for good. */
   erase(ids: string[]): Promise<void>;
+  eraseExpired(now: Date): Promise<void>;
+  /** For storing what was made from a document. `write` runs only if that revision exists, and keeps it from going. */
+  whileStored(document: DocumentRecord, write: () => Promise<void>): Promise<boolean>;
   /** Hears of every change that a list would show. Returns a function that stops it. */
   subscribe(listener: () => void): () => void;
 }
 
-const ORDER_CLAUSES: Record<DocumentOrder, string> = {
-  date: 'updatedAt DESC',
-  name: 'foldedName',
-  size: 'sizeBytes DESC',
-};
+const NO_LIMIT = -1;
 
 export async function openLibrary(files: FileStore, databaseFile: DatabaseFile): Promise<Library> {
   const database = await openDatabase(databaseFile);
@@ -54,25 +62,33 @@ export async function openLibrary(files: FileStore, databaseFile: DatabaseFile):
 
   return {
     database,
-    list: ({ order, nameHas, limit, offset }) =>
+    list: ({ order, nameHas = '', favouritesOnly = false, limit = NO_LIMIT, offset = 0 }) =>
       selectRecords(
         database,
-        `WHERE deletedAt IS NULL AND instr(foldedName, ?) ORDER BY ${ORDER_CLAUSES[order]} LIMIT ? OFFSET ?`,
-        [fold(nameHas.trim()), limit, offset],
+        `WHERE deletedAt IS NULL AND instr(foldedName, ?) AND isFavourite >= ?
+         ORDER BY ${ORDER_CLAUSES[order]} LIMIT ? OFFSET ?`,
+        [fold(nameHas.trim()), Number(favouritesOnly), limit, offset],
       ),
+    listTrashed: () => selectRecords(database, 'WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC'),
     find: (id) => findRecord(database, id),
     commit: (drafts) => change(() => commitDrafts(database, files, drafts)),
     rename: (id, name) => change(async () => updateRecord(database, id, { name: await freeName(database, name, id) })),
+    setFavourite: (id, isFavourite) => change(() => updateRecord(database, id, { isFavourite })),
+    correctFacts: (id, facts) => change(() => updateRecord(database, id, facts)),
     rememberPage: (id, lastPage) => updateRecord(database, id, { lastPage }),
-    erase: (ids) =>
-      change(async () => {
-        const chosen = 'WHERE id IN (SELECT value FROM json_each(?))';
-        const paths = (await selectRecords(database, chosen, [JSON.stringify(ids)])).flatMap(pathsOf);
-        await database.transaction(async (sql) => {
-          await sql.run(`DELETE FROM documents ${chosen}`, [JSON.stringify(ids)]);
-          await markForDisposal(sql, paths);
-        });
-        await dispose(database, files, paths).catch(ignore);
+    trash: (ids) => change(() => trashDocuments(database, ids)),
+    restore: (ids) => change(() => restoreDocuments(database, ids)),
+    erase: (ids) => change(() => eraseDocuments(database, files, ids)),
+    async eraseExpired(now) {
+      if ((await findExpired(database, now)).length === 0) return;
+      // Looked up again in its turn, since one may have been restored meanwhile.
+      await change(async () => eraseDocuments(database, files, await findExpired(database, now)));
+    },
+    whileStored: ({ filePath }, write) =>
+      inTurn(async () => {
+        const isStored = (await selectRecords(database, 'WHERE filePath = ?', [filePath])).length > 0;
+        if (isStored) await write();
+        return isStored;
       }),
     subscribe(listener) {
       listeners.add(listener);

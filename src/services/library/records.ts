@@ -1,11 +1,18 @@
-import type { DocumentRecord } from '@/domain/document';
+import type { DocumentOrder, DocumentRecord } from '@/domain/document';
 import { fold } from '@/domain/fold';
 import { mendName, numberedName } from '@/domain/names';
 import type { Sql, SqlValue } from './database';
 
-type Row = Record<keyof DocumentRecord | 'foldedName', SqlValue>;
+type Row = Record<keyof DocumentRecord | 'foldedName' | 'sortName', SqlValue>;
 
-function toRecord({ foldedName, ...row }: Row): DocumentRecord {
+/** Each follows an index, and leaves no ties: pages of a list must not overlap. */
+export const ORDER_CLAUSES: Record<DocumentOrder, string> = {
+  date: 'updatedAt DESC, documents.rowid DESC',
+  name: 'sortName, documents.rowid',
+  size: 'sizeBytes DESC, documents.rowid DESC',
+};
+
+function toRecord({ foldedName, sortName, ...row }: Row): DocumentRecord {
   return {
     ...row,
     isEncrypted: Boolean(row.isEncrypted),
@@ -16,8 +23,14 @@ function toRecord({ foldedName, ...row }: Row): DocumentRecord {
   } as DocumentRecord;
 }
 
+function keysOf(name: string): Pick<Row, 'foldedName' | 'sortName'> {
+  const foldedName = fold(name);
+  // Padded numbers put "Part 2" before "Part 10".
+  return { foldedName, sortName: foldedName.replace(/\d+/g, (digits) => digits.padStart(12, '0')) };
+}
+
 function toColumns(fields: Partial<DocumentRecord>): { names: string[]; values: SqlValue[] } {
-  const columns = fields.name === undefined ? fields : { ...fields, foldedName: fold(fields.name) };
+  const columns = fields.name === undefined ? fields : { ...fields, ...keysOf(fields.name) };
   const values = Object.values(columns).map((value) => {
     if (Array.isArray(value)) return JSON.stringify(value);
     return typeof value === 'boolean' ? Number(value) : value;
