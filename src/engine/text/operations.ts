@@ -1,1 +1,1 @@
-export {};
+export { findInPages, indexPages } from './search';
