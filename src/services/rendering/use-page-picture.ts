@@ -1,17 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { PictureRequest } from '@/engine/render/screen';
 import { useRuntime } from '../runtime-context';
-import { createPagePictures, pictureKey, type PagePictures, type Picture, type Urgency } from './page-pictures';
-
-let shared: PagePictures | undefined;
-const picturesOf: typeof createPagePictures = (engine) => (shared ??= createPagePictures(engine));
+import { pictureKey, type Picture, type Urgency } from './page-pictures';
 
 /**
  * Undefined until the page is drawn. While it is drawn again at another size, the earlier picture stays.
  * With no urgency, nothing more is asked of the engine.
  */
 export function usePagePicture(request: PictureRequest, urgency: Urgency | null): Picture | undefined {
-  const pagePictures = picturesOf(useRuntime().engine);
+  const { pagePictures } = useRuntime();
   const [received, setReceived] = useState<PictureRequest & { picture: Picture }>();
   const key = pictureKey(request);
   const want = useEffectEvent((how: Urgency) =>
