@@ -11,6 +11,13 @@ export interface ImportOutcome {
   refusals: Failure[];
 }
 
+/** Names the file at fault. Cancel is no fault of a file, so it is thrown on. */
+export function refusalOf(name: string, error: unknown): Failure {
+  if (hasCode(error, 'cancelled')) throw error;
+  const { code, details } = toFailure(error);
+  return { code, details: { ...details, name } };
+}
+
 async function importPdf(job: Job, { uri, name }: PickedFile): Promise<DocumentRecord[]> {
   const bytes = await job.uploadFile(uri);
   try {
@@ -31,9 +38,7 @@ export async function importPdfs(job: Job, picked: PickedFile[]): Promise<Import
     try {
       outcome.documents.push(...(await importPdf(job, file)));
     } catch (error) {
-      if (hasCode(error, 'cancelled')) throw error;
-      const { code, details } = toFailure(error);
-      outcome.refusals.push({ code, details: { ...details, name: file.name } });
+      outcome.refusals.push(refusalOf(file.name, error));
     }
   }
   return outcome;
