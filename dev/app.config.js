@@ -1,4 +1,4 @@
-const { name, slug, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.config');
 
 // The rest of the root's config only shapes a store build.
 module.exports = {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { FONT_FILES, WASM_FILES } from '@/engine/assets';
 
@@ -16,8 +17,9 @@ function bundle(entry: string): string {
   }).outputFiles[0].text;
 }
 
+// Android's WebView takes a page of at most 20 MiB, counted after it has encoded it as base64.
 function dataBlock(id: string, bytes: Buffer): string {
-  return `<script type="application/octet-stream" id="${id}">${bytes.toString('base64')}</script>`;
+  return `<script type="application/octet-stream" id="${id}">${gzipSync(bytes).toString('base64')}</script>`;
 }
 
 const script = bundle('src/engine/host/page.ts');

@@ -10,7 +10,7 @@ import { RuntimeContext } from '@/services/runtime-context';
 import { EngineMount } from './EngineMount';
 import { Navigation } from './Navigation';
 import { queryClient, startUp, type StartUp } from './start-up';
-import { StartUpFailure } from './StartUpFailure';
+import { StartUpScreen } from './StartUpScreen';
 import { Themed } from './Themed';
 
 interface AppProps {
@@ -24,16 +24,19 @@ preventAutoHideAsync().catch(ignore);
 export function App({ services, children }: AppProps): ReactNode {
   const [engine] = useState(() => createEngine(services.files));
   const [started, setStarted] = useState<StartUp>();
-  const start = useCallback(() => void startUp(services, engine).then(setStarted).then(hideSplash), [services, engine]);
+  const start = useCallback(() => void startUp(services, engine, setStarted), [services, engine]);
   useEffect(start, [start]);
+  useEffect(() => {
+    if (started) hideSplash();
+  }, [started]);
 
   return (
     <GestureHandlerRootView>
       <EngineMount engine={engine} Host={services.EngineHost} />
       <SafeAreaProvider>
         <Themed>
-          {started && 'failure' in started && <StartUpFailure failure={started.failure} onRetry={start} />}
-          {started && 'runtime' in started && (
+          {started && started.phase !== 'ready' && <StartUpScreen state={started} onRetry={start} />}
+          {started?.phase === 'ready' && (
             <RuntimeContext value={started.runtime}>
               <QueryClientProvider client={queryClient}>
                 <Navigation />

@@ -5,8 +5,10 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
+import i18next from 'i18next';
 import { ICON_FONTS } from '@/components/Icon';
 import { toFailure, type Failure } from '@/domain/errors';
+import { ignore } from '@/domain/ignore';
 import { once } from '@/domain/once';
 import { accessSurroundings } from '@/services/access/surroundings';
 import type { Services } from '@/services/contracts/services';
@@ -17,7 +19,10 @@ import { DOCUMENTS_KEY } from '@/services/library/queries';
 import { usePreferences } from '@/services/preferences';
 import { openRuntime, type Runtime } from '@/services/runtime';
 
-export type StartUp = { runtime: Runtime } | { failure: Failure };
+export type StartUp =
+  | { phase: 'rebuilding'; progress: number }
+  | { phase: 'failed'; failure: Failure }
+  | { phase: 'ready'; runtime: Runtime };
 
 // Every query reads the device, so none waits for a network or goes stale by itself.
 export const queryClient = new QueryClient({
@@ -27,29 +32,28 @@ export const queryClient = new QueryClient({
   },
 });
 
-const prepareScreens = once(() =>
-  Promise.allSettled([
-    loadAsync({
-      Inter_400Regular,
-      Inter_500Medium,
-      Inter_600SemiBold,
-      Inter_700Bold,
-      Inter_800ExtraBold,
-      ...ICON_FONTS,
-    }),
-    Promise.resolve(usePreferences.persist.rehydrate()).then(startI18n),
-  ]),
-);
+const TEXT_FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
 
-export async function startUp(services: Services, engine: Engine): Promise<StartUp> {
-  const screensReady = prepareScreens();
+const loadLanguage = once(() => Promise.resolve(usePreferences.persist.rehydrate()).then(startI18n));
+
+export async function startUp(services: Services, engine: Engine, onState: (state: StartUp) => void): Promise<void> {
+  const fontsLoaded = loadAsync({ ...TEXT_FONTS, ...ICON_FONTS }).catch(ignore);
+  const show = (state: StartUp): void => void fontsLoaded.then(() => onState(state));
   try {
-    const runtime = await openRuntime({ services, engine, databaseFile, accessSurroundings });
+    await loadLanguage();
+    const runtime = await openRuntime({
+      services,
+      engine,
+      databaseFile,
+      accessSurroundings,
+      rebuild: {
+        fallbackName: i18next.t('recovery.name'),
+        onProgress: (progress) => show({ phase: 'rebuilding', progress }),
+      },
+    });
     runtime.library.subscribe(() => void queryClient.invalidateQueries({ queryKey: [DOCUMENTS_KEY] }));
-    return { runtime };
+    show({ phase: 'ready', runtime });
   } catch (error) {
-    return { failure: toFailure(error, 'storageFailed') };
-  } finally {
-    await screensReady;
+    show({ phase: 'failed', failure: toFailure(error, 'storageFailed') });
   }
 }

@@ -1,3 +1,4 @@
+import './backup-exclusion';
 import './randomness';
 import type { DeviceServices } from '@/services/contracts/services';
 import { deviceLock } from './device-lock';

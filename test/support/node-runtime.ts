@@ -1,6 +1,6 @@
 import { createBirpc } from 'birpc';
 import { AppError } from '@/domain/errors';
-import { bytesOf, hold, transferCalls } from '@/engine/host/byte-store';
+import { bytesOf, hold, release, transferCalls } from '@/engine/host/byte-store';
 import { isBytes, isHandle, replaceDeep, withPlainError } from '@/engine/host/values';
 import { operations } from '@/engine/operations';
 import { importPdfs } from '@/services/documents/import-pdfs';
@@ -12,6 +12,7 @@ import { nodeDatabaseFile } from './node-database';
 /** Answers the app's side of the channel as the engine page does, but calls the operations directly. */
 function serve({ connection }) {
   const stops = new Map();
+  const outputs = [];
   const app = createBirpc(
     {
       ...transferCalls,
@@ -21,7 +22,10 @@ function serve({ connection }) {
           stops.set(workerId, reject);
           const copied = replaceDeep(input, isHandle, (handle) => bytesOf(handle).slice());
           const running = operations[name](copied, (fraction) => app.progress(callId, fraction));
-          running.then((output) => resolve(replaceDeep(output, isBytes, hold)), reject);
+          running.then(
+            (output) => resolve(replaceDeep(output, isBytes, (bytes) => outputs[outputs.push(hold(bytes)) - 1])),
+            reject,
+          );
         }),
     },
     {
@@ -33,6 +37,7 @@ function serve({ connection }) {
     },
   );
   app.ready();
+  return () => outputs.forEach(release);
 }
 
 export function memorySurroundings(entitlement = null) {
@@ -51,10 +56,19 @@ export async function nodeRuntime({
   ...services
 } = {}) {
   const engine = createEngine(files);
-  serve(engine.lives.getState());
-  engine.lives.subscribe(serve);
+  let forgetOutputs = serve(engine.lives.getState());
+  engine.lives.subscribe((life) => {
+    forgetOutputs();
+    forgetOutputs = serve(life);
+  });
   return {
-    ...(await openRuntime({ services: { files, ...services }, engine, databaseFile, accessSurroundings })),
+    ...(await openRuntime({
+      services: { files, ...services },
+      engine,
+      databaseFile,
+      accessSurroundings,
+      rebuild: { fallbackName: 'Recovered' },
+    })),
     databaseFile,
   };
 }

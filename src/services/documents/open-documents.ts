@@ -6,6 +6,7 @@ import type { Remote } from '@/engine/host/protocol';
 import type { Session } from '@/engine/render/sessions';
 import type { PdfSource } from '@/engine/types';
 import type { Engine } from '../engine/client';
+import type { Library } from '../library/library';
 
 /** A document whose bytes are in the engine. It holds the password, so it never goes in a route, a key or a store. */
 export interface OpenDocument extends Session {
@@ -29,13 +30,19 @@ interface Entry {
   leases: number;
 }
 
-export function createOpenDocuments(engine: Engine, onClose: (sessionId: number) => void): OpenDocuments {
+export function createOpenDocuments(
+  engine: Engine,
+  library: Library,
+  onClose: (sessionId: number) => void,
+): OpenDocuments {
   const entries = new Map<string, Entry>();
 
   async function open(record: DocumentRecord, password: string | undefined): Entry['opening'] {
     if (record.needsPassword && !password) throw new AppError('passwordRequired');
     const source = { bytes: await engine.uploadFile(record.filePath), password };
     try {
+      // A rebuilt record of a locked file learns its facts at the first unlock.
+      if (record.pageCount === 0) await library.correctFacts(record.id, await engine.run('inspectPdf', { source }));
       return { source, ...(await engine.run('openSession', { source })) };
     } catch (error) {
       engine.release(source.bytes);
@@ -53,6 +60,7 @@ export function createOpenDocuments(engine: Engine, onClose: (sessionId: number)
         entries.delete(key);
         throw error;
       });
+      const current = record.pageCount === 0 ? await library.find(record.id) : record;
       const release = once(() => {
         if (--entry.leases > 0) return;
         entries.delete(key);
@@ -60,7 +68,7 @@ export function createOpenDocuments(engine: Engine, onClose: (sessionId: number)
         onClose(opened.sessionId);
         engine.run('closeSession', { sessionId: opened.sessionId }).catch(ignore);
       });
-      return { document: { ...opened, record }, release };
+      return { document: { ...opened, record: current ?? record }, release };
     },
   };
 }

@@ -5,7 +5,7 @@ import { ignore } from '@/domain/ignore';
 import type { FileStore } from '../contracts/file-store';
 import { cacheFoldersOf, documentPath, parseDocumentPath } from '../storage/paths';
 import type { Database, Sql } from './database';
-import { dispose, markForDisposal, unmarkForDisposal } from './disposals';
+import { dispose, markForDisposal, moveIn } from './disposals';
 import { findRecord, freeName, insertRecord, updateRecord } from './records';
 
 export interface NewDocument {
@@ -37,28 +37,33 @@ function place(draft: Draft): PlacedDraft {
   return { ...draft, id, filePath: documentPath(id, (old?.revision ?? 0) + 1) };
 }
 
-async function record(sql: Sql, { id, filePath, sizeBytes, facts, destination }: PlacedDraft): Promise<DocumentRecord> {
-  const revision = { ...facts, filePath, sizeBytes, updatedAt: new Date().toISOString() };
-  if ('replaces' in destination) {
-    const current = await findRecord(sql, id);
-    if (current?.filePath !== destination.replaces.filePath) throw new AppError('fileMissing');
-    await updateRecord(sql, id, revision);
-    return { ...current, ...revision };
-  }
+export async function addRecord(
+  sql: Sql,
+  file: PdfFacts & Pick<DocumentRecord, 'id' | 'filePath' | 'sizeBytes'>,
+  { name, source, stamp = 'none', restored }: NewDocument,
+): Promise<DocumentRecord> {
+  const now = new Date().toISOString();
   const added: DocumentRecord = {
-    ...revision,
-    id,
-    name: await freeName(sql, destination.name, id),
-    source: destination.source,
-    stamp: destination.stamp ?? 'none',
-    createdAt: revision.updatedAt,
+    ...file,
+    name: await freeName(sql, name, file.id),
+    source,
+    stamp,
+    createdAt: now,
+    updatedAt: now,
     lastPage: 1,
     isFavourite: false,
     deletedAt: null,
-    ...destination.restored,
+    ...restored,
   };
   await insertRecord(sql, added);
   return added;
+}
+
+async function record(sql: Sql, { id, filePath, sizeBytes, facts, destination }: PlacedDraft): Promise<DocumentRecord> {
+  if (!('replaces' in destination)) return addRecord(sql, { ...facts, id, filePath, sizeBytes }, destination);
+  const revision = { ...facts, filePath, sizeBytes, updatedAt: new Date().toISOString() };
+  await updateRecord(sql, id, revision);
+  return { ...destination.replaces, ...revision };
 }
 
 export function pathsOf(document: DocumentRecord): string[] {
@@ -73,22 +78,13 @@ export async function commitDrafts(database: Database, files: FileStore, drafts:
     if ((await findRecord(database, old.id))?.filePath !== old.filePath) throw new AppError('fileMissing');
   }
   const placed = drafts.map(place);
-  const newPaths = placed.map(({ filePath }) => filePath);
   const oldPaths = replaced.flatMap(pathsOf);
   const records: DocumentRecord[] = [];
 
-  await markForDisposal(database, newPaths);
-  try {
-    for (const { stagedPath, filePath } of placed) await files.move(stagedPath, filePath);
-    await database.transaction(async (sql) => {
-      for (const draft of placed) records.push(await record(sql, draft));
-      await unmarkForDisposal(sql, newPaths);
-      await markForDisposal(sql, oldPaths);
-    });
-  } catch (error) {
-    await dispose(database, files, newPaths).catch(ignore);
-    throw error;
-  }
+  await moveIn(database, files, placed, async (sql) => {
+    for (const draft of placed) records.push(await record(sql, draft));
+    await markForDisposal(sql, oldPaths);
+  });
   await dispose(database, files, oldPaths).catch(ignore);
   return records;
 }
