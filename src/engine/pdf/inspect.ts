@@ -5,7 +5,7 @@ import type { PdfSource } from '../types';
 import { includesAscii } from './bytes';
 import { factsOf } from './facts';
 
-function readInfo({ api, handle }: PdfiumDocument, key: string): string {
+export function readInfo({ api, handle }: PdfiumDocument, key: string): string {
   return readUtf16(api, (pointer, size) => api.FPDF_GetMetaText(handle, key, pointer, size));
 }
 

@@ -1,10 +1,11 @@
-import { PDFDocument } from 'pdf-lib';
-import { failingAs, hasCode } from '@/domain/errors';
+import type { PDFDocument } from 'pdf-lib';
+import { failingAs, toFailure } from '@/domain/errors';
 import { withPdfium } from '../pdfium/document';
-import { rewritePlain } from '../pdfium/rewrite';
 import type { PdfSource, Protection } from '../types';
-import { includesAscii } from './bytes';
 import { checkPageCount, checkPdfBytes } from './checks';
+import { hasSoundPageTree } from './page-tree';
+import { parsePdf } from './parse';
+import { readThroughPdfium } from './through-pdfium';
 
 export interface OpenedPdf {
   doc: PDFDocument;
@@ -12,38 +13,28 @@ export interface OpenedPdf {
   protection: Protection | null;
 }
 
-/** pdf-lib slices every stream out of the file. Views in place of copies halve its memory. */
-class ViewedBytes extends Uint8Array {
-  override slice(start?: number, end?: number): Uint8Array<ArrayBuffer> {
-    return new Uint8Array(this.buffer, this.byteOffset, this.length).subarray(start, end);
-  }
-}
-
 const parsedAhead = new WeakMap<Uint8Array, Promise<OpenedPdf>>();
 
-function parse(bytes: Uint8Array, options: { throwOnInvalidObject: boolean }): Promise<PDFDocument> {
-  return failingAs('damagedPdf', async () => {
-    const viewed = new ViewedBytes(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length);
-    const doc = await PDFDocument.load(viewed, { ...options, parseSpeed: Infinity, updateMetadata: false });
+/** Null unless pdf-lib is sure to see the document that the viewer showed. */
+async function readPlain(bytes: Uint8Array): Promise<PDFDocument | null> {
+  try {
+    const { doc, isPlain } = await parsePdf(bytes, { isStrict: true });
+    if (!isPlain || !hasSoundPageTree(doc)) return null;
     checkPageCount(doc.getPages().length);
     return doc;
-  });
+  } catch (error) {
+    if (toFailure(error, 'damagedPdf').code === 'damagedPdf') return null;
+    throw error;
+  }
 }
 
-async function load(source: PdfSource): Promise<OpenedPdf> {
-  checkPdfBytes(source.bytes);
-  if (!includesAscii(source.bytes, '/Encrypt')) {
-    try {
-      return { doc: await parse(source.bytes, { throwOnInvalidObject: true }), protection: null };
-    } catch (error) {
-      if (!hasCode(error, 'damagedPdf')) throw error;
-    }
-  }
-  // pdf-lib neither decrypts nor repairs. PDFium does both.
-  return withPdfium(source, async (document) => ({
-    doc: await parse(rewritePlain(document), { throwOnInvalidObject: false }),
-    protection: document.protection,
-  }));
+function load(source: PdfSource): Promise<OpenedPdf> {
+  return failingAs('damagedPdf', async () => {
+    checkPdfBytes(source.bytes);
+    const plain = source.password ? null : await readPlain(source.bytes);
+    if (plain) return { doc: plain, protection: null };
+    return withPdfium(source, async (shown) => ({ doc: await readThroughPdfium(shown), protection: shown.protection }));
+  });
 }
 
 /** Parses a file while the user chooses options. The next `openPdf` of the same bytes takes the result. */

@@ -1,21 +1,21 @@
-import { PDFDict, PDFName, type PDFDocument } from 'pdf-lib';
+import type { PDFDocument } from 'pdf-lib';
 import { failingAs } from '@/domain/errors';
 import { createEncryption } from '../protect/encryption';
 import type { PdfSource, ReportProgress, SavedPdf } from '../types';
 import { factsOf } from './facts';
+import { infoOf } from './info';
+import { textAt } from './objects';
 import { openPdf, type OpenedPdf } from './open';
-import { textOf } from './strings';
 import { writeFile } from './write-file';
 
 /** Every saved PDF passes through here. It holds one revision, and only what its catalog and Info reach. */
 export async function savePdf({ doc, protection }: OpenedPdf, report?: ReportProgress): Promise<SavedPdf> {
   await doc.flush();
-  const info = doc.context.lookup(doc.context.trailerInfo.Info);
   const facts = factsOf({
     pageCount: doc.catalog.Pages().Count().asNumber(),
     isSigned: false,
     protection,
-    readInfo: (key) => (info instanceof PDFDict ? textOf(info.lookup(PDFName.of(key))) : ''),
+    readInfo: (key) => textAt(infoOf(doc), key),
   });
   return { bytes: writeFile(doc.context, protection && createEncryption(protection), report), facts };
 }

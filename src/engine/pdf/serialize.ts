@@ -25,14 +25,6 @@ export interface SerializedDocument {
   objects: (string | SerializedStream)[];
 }
 
-// pdf-lib misses lower-case escapes such as #2f when it reads a name, and then escapes their # again.
-const ESCAPED_TWICE = /#23(?=[a-f][\da-fA-F]|[\dA-F][a-f])/g;
-
-function nameText(name: PDFName): string {
-  const text = name.asString();
-  return text.includes('#23') ? text.replace(ESCAPED_TWICE, '#') : text;
-}
-
 /** Numbers objects as it meets them, starting from the trailer, so what nothing refers to is never written. */
 export function serializeReachable(context: PDFContext, encryption: Encryption | null): SerializedDocument {
   const numbers = new Map<PDFObject, number>();
@@ -47,13 +39,13 @@ export function serializeReachable(context: PDFContext, encryption: Encryption |
   function entriesText(dict: PDFDict, strings: Encryption | null, skipped?: PDFName): string {
     let text = '';
     for (const [key, value] of dict.entries()) {
-      if (key !== skipped) text += `${nameText(key)} ${valueText(value, strings)}`;
+      if (key !== skipped) text += `${key.asString()} ${valueText(value, strings)}`;
     }
     return text;
   }
 
   function valueText(object: PDFObject, strings: Encryption | null): string {
-    if (object instanceof PDFName) return nameText(object);
+    if (object instanceof PDFName) return object.asString();
     if (object instanceof PDFRef) return referenceTo(context.lookup(object));
     if (object instanceof PDFDict) return `<<${entriesText(object, strings)}>>`;
     if (object instanceof PDFArray) {

@@ -1,0 +1,74 @@
+import { PDFName, PDFPageLeaf, PDFPageTree, PDFRef, type PDFDict, type PDFDocument } from 'pdf-lib';
+import { PAPER_POINTS, type Size } from '@/domain/geometry';
+import { dictAt, isDict, itemsAt, keyOf, numberAt, valueAt } from './objects';
+
+const INHERITED = PDFPageLeaf.InheritableEntries.map(keyOf);
+
+function boxOf({ width, height }: Size): number[] {
+  return [0, 0, width, height];
+}
+
+/** A page or a form field, then its parent, and so on up. */
+export function lineageOf(node: PDFDict): PDFDict[] {
+  const lineage = new Set([node]);
+  for (const member of lineage) lineage.add(dictAt(member, PDFName.Parent) ?? member);
+  return [...lineage];
+}
+
+/** Gives the page its own entry for whatever it inherits, so that it can leave its tree. */
+export function settleInheritance(page: PDFDict): void {
+  const lineage = lineageOf(page);
+  for (const key of INHERITED) {
+    const value = lineage.find((node) => valueAt(node, key))?.get(key);
+    if (value) page.set(key, value);
+  }
+  // What readers assume.
+  if (!valueAt(page, PDFName.MediaBox)) page.set(PDFName.MediaBox, page.context.obj(boxOf(PAPER_POINTS.letter)));
+}
+
+/** Whether every node is typed, reached once, names its parent and counts its pages truly. */
+export function hasSoundPageTree({ catalog }: PDFDocument): boolean {
+  const seen = new Set<unknown>();
+  const countPages = (node: unknown, parent?: PDFDict): number => {
+    if (!isDict(node) || seen.has(node) || dictAt(node, PDFName.Parent) !== parent) return NaN;
+    seen.add(node);
+    if (!(node instanceof PDFPageTree))
+      return parent && node instanceof PDFPageLeaf && !valueAt(node, 'Kids') ? 1 : NaN;
+    const count = itemsAt(node, 'Kids').reduce((sum, kid) => sum + countPages(kid, node), 0);
+    return count === numberAt(node, 'Count') ? count : NaN;
+  };
+  return countPages(dictAt(catalog, 'Pages')) > 0;
+}
+
+/** Makes these the document's pages. pdf-lib caches its list of them, so call this before asking for that. */
+export function setPages({ context, catalog }: PDFDocument, pages: PDFRef[]): void {
+  const tree = PDFPageTree.withContext(context);
+  const treeRef = context.register(tree);
+  tree.set(keyOf('Kids'), context.obj(pages));
+  tree.set(keyOf('Count'), context.obj(pages.length));
+  for (const ref of pages) {
+    const page = context.lookup(ref);
+    const leaf =
+      page instanceof PDFPageLeaf ? page : PDFPageLeaf.fromMapWithContext((page as PDFDict).asMap(), context);
+    leaf.set(PDFName.Type, PDFName.Page);
+    leaf.setParent(treeRef);
+    context.assign(ref, leaf);
+  }
+  catalog.set(keyOf('Pages'), treeRef);
+}
+
+/** Replaces an unsound tree with the pages that a reader found in it. One that it could not read was shown blank. */
+export function rebuildPageTree(doc: PDFDocument, objectNumbers: number[]): void {
+  const { context } = doc;
+  const used = new Set<PDFRef>();
+  const pages = objectNumbers.map((number) => {
+    const ref = PDFRef.of(number);
+    const page = context.lookup(ref);
+    if (!isDict(page)) return context.register(context.obj({ MediaBox: boxOf(PAPER_POINTS.a4), Resources: {} }));
+    settleInheritance(page);
+    if (used.has(ref)) return context.register(page.clone());
+    used.add(ref);
+    return ref;
+  });
+  setPages(doc, pages);
+}

@@ -1,0 +1,50 @@
+import { Inflate } from 'fflate';
+import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib';
+import { AppError } from '@/domain/errors';
+import { joinBytes } from './bytes';
+import { dictsAt, itemsAt, keyOf, numberAt, setEntries } from './objects';
+
+const ZLIB_HEADER_BYTES = 2;
+
+function inflateUpTo(bytes: Uint8Array, end: number): Uint8Array | null {
+  const chunks: Uint8Array[] = [];
+  try {
+    new Inflate((chunk) => chunks.push(chunk)).push(bytes.subarray(ZLIB_HEADER_BYTES, end));
+    return joinBytes(chunks);
+  } catch (error) {
+    if (error instanceof RangeError) throw error;
+    return null;
+  }
+}
+
+/** Readers draw a stream that is cut short or damaged as far as it goes. */
+function inflateAsFarAsItGoes(bytes: Uint8Array): Uint8Array {
+  let inflated: Uint8Array = new Uint8Array();
+  let [good, bad] = [0, bytes.length + 1];
+  for (let end = bytes.length; bad - good > 1; end = (good + bad) >> 1) {
+    const attempt = inflateUpTo(bytes, end);
+    if (attempt) [inflated, good] = [attempt, end];
+    else bad = end;
+  }
+  return inflated;
+}
+
+/** The bytes of a content or metadata stream. Not for images. */
+export function decodeStream(stream: PDFStream): Uint8Array {
+  stream.updateDict();
+  const contents = stream.getContents();
+  const filters = itemsAt(stream.dict, 'Filter');
+  if (filters.length === 0 || contents.length === 0) return contents;
+  // pdf-lib would ignore a predictor, and give the wrong bytes.
+  const hasPredictor = dictsAt(stream.dict, 'DecodeParms').some((each) => (numberAt(each, 'Predictor') ?? 1) > 1);
+  if (hasPredictor) throw new AppError('damagedPdf');
+  if (filters.length === 1 && filters[0] === PDFName.FlateDecode) return inflateAsFarAsItGoes(contents);
+  return decodePDFRawStream(PDFRawStream.of(stream.dict, contents)).decode();
+}
+
+/** Left in place, it would tell a reader not to decrypt a stream that we go on to encrypt. */
+export function dropCryptFilter(dict: PDFDict): void {
+  const filters = itemsAt(dict, 'Filter');
+  if (filters[0] !== keyOf('Crypt')) return;
+  setEntries(dict, { Filter: filters.slice(1), DecodeParms: itemsAt(dict, 'DecodeParms').slice(1) });
+}
