@@ -1,12 +1,14 @@
 import type { PDFDict } from 'pdf-lib';
 import { pageSpace, type PageSpace } from '@/domain/page-space';
-import { inherited, lineageOf, numberOf, rectOf } from './entries';
+import { numberAt } from '../pdf/objects';
+import { lineageOf } from '../pdf/page-tree';
+import { inherited, rectAt } from './lookups';
 
 export function pageSpaceOf(page: PDFDict): PageSpace {
   const lineage = lineageOf(page);
   return pageSpace({
-    mediaBox: rectOf(inherited(lineage, 'MediaBox')),
-    cropBox: rectOf(inherited(lineage, 'CropBox')),
-    rotate: numberOf(inherited(lineage, 'Rotate')),
+    mediaBox: inherited(rectAt, lineage, 'MediaBox'),
+    cropBox: inherited(rectAt, lineage, 'CropBox'),
+    rotate: inherited(numberAt, lineage, 'Rotate') ?? 0,
   });
 }

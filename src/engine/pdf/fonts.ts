@@ -1,5 +1,5 @@
 import { create, type Font, type GlyphRun } from '@cantoo/fontkit';
-import type { PDFDocument, PDFFont } from 'pdf-lib';
+import { PDFFont, type PDFDocument } from 'pdf-lib';
 import { loadFont } from '../assets';
 
 export type TextWeight = 'regular' | 'bold';
@@ -20,33 +20,33 @@ function emitterOf(bytes: Uint8Array): ByteEmitter {
   };
 }
 
-const fontkit = {
-  create(bytes: Uint8Array): Font {
-    const font = create(bytes) as Font;
-    const createSubset = font.createSubset.bind(font);
-    font.createSubset = () => {
-      const subset = createSubset();
-      return Object.assign(subset, { encodeStream: () => emitterOf(subset.encode()) });
-    };
-    // pdf-lib takes only the glyphs from a layout. Shaping is slow, and turns "->" into an arrow that extracts as such.
-    font.layout = (text) => ({ glyphs: font.glyphsForString(text) }) as GlyphRun;
-    return font;
-  },
-};
-
-/** Inter's outlines and metrics. It lays text out as a font from `embedFont` does. */
+/** Inter's outlines and metrics. Its layout is one glyph a character, with no kerning. */
 export async function openTypeface(weight: TextWeight): Promise<Font> {
-  return fontkit.create(await loadFont(weight));
+  const typeface = create(await loadFont(weight)) as Font;
+  const createSubset = typeface.createSubset.bind(typeface);
+  typeface.createSubset = () => {
+    const subset = createSubset();
+    return Object.assign(subset, { encodeStream: () => emitterOf(subset.encode()) });
+  };
+  // pdf-lib takes only the glyphs from a layout. Shaping is slow, and turns "->" into an arrow that extracts as such.
+  typeface.layout = (text) => ({ glyphs: typeface.glyphsForString(text) }) as GlyphRun;
+  return typeface;
 }
 
-/** Embeds the letters of Inter that the document ends up using: one glyph a character, with no kerning. */
+/** Embeds the letters that the document ends up using. */
+export function embedTypeface(doc: PDFDocument, typeface: Font): Promise<PDFFont> {
+  doc.registerFontkit({ create: () => typeface } as unknown as PdfLibFontkit);
+  return doc.embedFont(new Uint8Array(), { subset: true });
+}
+
 export async function embedFont(doc: PDFDocument, weight: TextWeight): Promise<PDFFont> {
-  doc.registerFontkit(fontkit as unknown as PdfLibFontkit);
-  return doc.embedFont(await loadFont(weight), { subset: true });
+  return embedTypeface(doc, await openTypeface(weight));
 }
 
 /** The distinct characters of `text` that the font cannot draw. */
-export function missingCharacters(font: PDFFont, text: string): string[] {
-  const drawable = new Set(font.getCharacterSet());
-  return [...new Set(text.replace(/\s/g, ''))].filter((character) => !drawable.has(character.codePointAt(0) ?? 0));
+export function missingCharacters(font: PDFFont | Font, text: string): string[] {
+  const embedded = new Set(font instanceof PDFFont ? font.getCharacterSet() : []);
+  const draws = (code: number): boolean =>
+    font instanceof PDFFont ? embedded.has(code) : font.hasGlyphForCodePoint(code);
+  return [...new Set(text.replace(/\s/g, ''))].filter((character) => !draws(character.codePointAt(0) ?? 0));
 }
