@@ -4,7 +4,7 @@ import { failingAs } from '@/domain/errors';
 import { ignore } from '@/domain/ignore';
 import { INKS, type Signature } from '@/domain/signature';
 import type { Sql } from '../library/database';
-import { dispose, markForDisposal, unmarkForDisposal } from '../library/disposals';
+import { dispose, markForDisposal, moveIn } from '../library/disposals';
 import type { Runtime } from '../runtime';
 
 type Storage = Pick<Runtime, 'files' | 'library'>;
@@ -50,18 +50,7 @@ export function addSignature(
 ): Promise<Signature> {
   return inTurn(async () => {
     const signature = recordOf(uuid(), strokeColor, createdAt);
-    const paths = [signature.pngPath];
-    await markForDisposal(database, paths);
-    try {
-      await files.move(stagedPath, signature.pngPath);
-      await database.transaction(async (sql) => {
-        await insert(sql, signature);
-        await unmarkForDisposal(sql, paths);
-      });
-    } catch (error) {
-      await dispose(database, files, paths).catch(ignore);
-      throw error;
-    }
+    await moveIn(database, files, [{ stagedPath, filePath: signature.pngPath }], (sql) => insert(sql, signature));
     return signature;
   });
 }
