@@ -9,7 +9,13 @@ export const WASM_FILES = {
 export const FONT_FILES = {
   regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   bold: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
-  substitute: '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf',
+  sans: '@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf',
+  sansBold: '@expo-google-fonts/arimo/700Bold/Arimo_700Bold.ttf',
+  serif: '@expo-google-fonts/tinos/400Regular/Tinos_400Regular.ttf',
+  serifBold: '@expo-google-fonts/tinos/700Bold/Tinos_700Bold.ttf',
+  serifItalic: '@expo-google-fonts/tinos/400Regular_Italic/Tinos_400Regular_Italic.ttf',
+  serifBoldItalic: '@expo-google-fonts/tinos/700Bold_Italic/Tinos_700Bold_Italic.ttf',
+  mono: '@expo-google-fonts/cousine/400Regular/Cousine_400Regular.ttf',
 } as const;
 
 export type WasmName = keyof typeof WASM_FILES;

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { FIXED } from '@/constants/theme';
 import type { OpenDocument } from '@/services/documents/open-documents';
+import type { Picture } from '@/services/rendering/page-pictures';
 import { wholePageWidthPx } from '@/services/rendering/tiles';
 import { usePagePicture } from '@/services/rendering/use-page-picture';
 import { Icon } from '../Icon';
@@ -23,6 +24,14 @@ interface PageImageProps {
   isOutOfView?: boolean;
   /** Drawn last of all. */
   isThumbnail?: boolean;
+}
+
+/** A page that is being drawn again keeps its earlier picture. A list cell that now shows another page does not. */
+function useLatestOf(subject: string, picture: Picture | undefined): Picture | undefined {
+  const [latest, setLatest] = useState({ subject, picture });
+  if (picture === undefined) return latest.subject === subject ? latest.picture : undefined;
+  if (latest.subject !== subject || latest.picture !== picture) setLatest({ subject, picture });
+  return picture;
 }
 
 function Undrawable({ page, width }: Pick<PageImageProps, 'page' | 'width'>): ReactNode {
@@ -49,18 +58,20 @@ function Undrawable({ page, width }: Pick<PageImageProps, 'page' | 'width'>): Re
 export const PageImage = memo(function PageImage(props: PageImageProps): ReactNode {
   const { document, page, width, isOutOfView, isThumbnail } = props;
   const { t } = useTranslation();
-  const { sessionId, pageSizes } = document;
+  const { sessionId, pageSizes, record } = document;
   const shape = pageSizes[page - 1];
   const widthPx = wholePageWidthPx(shape, width * PixelRatio.get());
   const pageUrgency = isOutOfView ? 'near' : 'visible';
-  const picture = usePagePicture({ sessionId, page, widthPx }, isThumbnail ? 'thumbnail' : pageUrgency);
+  const drawn = usePagePicture({ sessionId, page, widthPx }, isThumbnail ? 'thumbnail' : pageUrgency);
+  const subject = `${record.filePath}:${page}`;
+  const picture = useLatestOf(subject, drawn);
   return (
     <View style={[styles.paper, { width, height: (width * shape.height) / shape.width }]}>
       {picture === null && <Undrawable page={page} width={width} />}
       {picture && (
         <DrawnPicture
           uri={picture}
-          recyclingKey={`${sessionId}:${page}`}
+          recyclingKey={subject}
           accessible={!isThumbnail}
           accessibilityLabel={t('page', { page })}
           style={layout.fill}

@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import { preparePassword } from '@/domain/passwords';
 import { checkPageCount, checkPdfBytes } from '../pdf/checks';
 import type { PdfSource, Protection } from '../types';
-import { allocate, startPdfium, type Pdfium } from './runtime';
+import { allocate, retireIfSwollen, startPdfium, type Pdfium } from './runtime';
 
 const ERROR_PASSWORD = 4;
 const ERROR_SECURITY = 5;
@@ -12,6 +12,8 @@ export interface PdfiumDocument {
   handle: number;
   pageCount: number;
   protection: Protection | null;
+  /** The handle that draws form fields. It is made at the first call, since that reads the whole form. */
+  formEnvironment(): number;
   close(): void;
 }
 
@@ -33,6 +35,23 @@ function lendBytes(api: Pdfium, bytes: Uint8Array): { pointer: number; free(): v
   };
 }
 
+interface FormEnvironment {
+  handle: number;
+  close(): void;
+}
+
+function openFormEnvironment(api: Pdfium, documentHandle: number): FormEnvironment {
+  const info = api.PDFiumExt_OpenFormFillInfo();
+  const handle = api.PDFiumExt_InitFormFillEnvironment(documentHandle, info);
+  return {
+    handle,
+    close() {
+      api.PDFiumExt_ExitFormFillEnvironment(handle);
+      api.PDFiumExt_CloseFormFillInfo(info);
+    },
+  };
+}
+
 function unlock(api: Pdfium, file: number, typed: string): { handle: number; password: string } {
   for (const password of new Set(['', typed, preparePassword(typed)])) {
     const handle = api.FPDF_LoadCustomDocument(file, password);
@@ -48,9 +67,12 @@ export async function openInPdfium(source: PdfSource): Promise<PdfiumDocument> {
   const api = await startPdfium();
   const file = lendBytes(api, source.bytes);
   let opened = 0;
+  let form: FormEnvironment | undefined;
   const close = (): void => {
+    form?.close();
     if (opened) api.FPDF_CloseDocument(opened);
     file.free();
+    retireIfSwollen(api);
   };
   try {
     const { handle, password } = unlock(api, file.pointer, source.password ?? '');
@@ -59,7 +81,8 @@ export async function openInPdfium(source: PdfSource): Promise<PdfiumDocument> {
     checkPageCount(pageCount);
     const isEncrypted = api.FPDF_GetSecurityHandlerRevision(handle) >= 0;
     const protection = isEncrypted ? { password, permissionFlags: api.FPDF_GetDocUserPermissions(handle) | 0 } : null;
-    return { api, handle, pageCount, protection, close };
+    const formEnvironment = (): number => (form ??= openFormEnvironment(api, handle)).handle;
+    return { api, handle, pageCount, protection, formEnvironment, close };
   } catch (error) {
     close();
     throw error;
@@ -75,11 +98,16 @@ export async function withPdfium<T>(source: PdfSource, read: (document: PdfiumDo
   }
 }
 
-/** Pages count from 1. */
-export function withPage<T>(document: PdfiumDocument, page: number, read: (pageHandle: number) => T): T {
+/** Pages count from 1. The caller closes the page, and does so before the document. */
+export function loadPage(document: PdfiumDocument, page: number): number {
   if (!(page >= 1 && page <= document.pageCount)) throw new AppError('invalidPages');
   const pageHandle = document.api.FPDF_LoadPage(document.handle, page - 1);
   if (!pageHandle) throw new AppError('damagedPdf');
+  return pageHandle;
+}
+
+export function withPage<T>(document: PdfiumDocument, page: number, read: (pageHandle: number) => T): T {
+  const pageHandle = loadPage(document, page);
   try {
     return read(pageHandle);
   } finally {

@@ -1,23 +1,65 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { AppError } from '@/domain/errors';
-import { once } from '@/domain/once';
+import { ignore } from '@/domain/ignore';
+import { MEGABYTE } from '@/domain/limits';
 import { loadWasm } from '../assets';
+import { loadSubstituteFonts, offerSubstituteFonts } from './substitute-fonts';
+import { watchForTraps } from './traps';
 
 export type Pdfium = WrappedPdfiumModule;
 
-export const startPdfium = once(async (): Promise<Pdfium> => {
-  const module = await loadWasm('pdfium');
-  const api = await new Promise<Pdfium>((resolve, reject) => {
+const MAX_RESTING_HEAP_BYTES = 128 * MEGABYTE;
+
+/** The instance that the next document opens in. */
+let current: { starting: Promise<Pdfium>; api?: Pdfium } | undefined;
+const trapListeners: ((api: Pdfium) => void)[] = [];
+
+function retire(api: Pdfium): void {
+  if (current?.api === api) current = undefined;
+}
+
+function instantiate(module: WebAssembly.Module): Promise<Pdfium> {
+  return new Promise((resolve, reject) => {
     init({
+      printErr: ignore,
       instantiateWasm(imports, receive) {
         WebAssembly.instantiate(module, imports).then(receive, reject);
         return {};
       },
     }).then(resolve, reject);
   });
+}
+
+async function startInstance(): Promise<Pdfium> {
+  const [instance, fonts] = await Promise.all([loadWasm('pdfium').then(instantiate), loadSubstituteFonts()]);
+  const api = watchForTraps(instance, () => {
+    retire(api);
+    trapListeners.forEach((listener) => listener(api));
+  });
   api.PDFiumExt_Init();
+  offerSubstituteFonts(api, fonts);
   return api;
-});
+}
+
+export async function startPdfium(): Promise<Pdfium> {
+  const instance = (current ??= { starting: startInstance() });
+  try {
+    return (instance.api = await instance.starting);
+  } catch (error) {
+    current = undefined;
+    throw error;
+  }
+}
+
+/** A trap stops PDFium halfway through changing its own memory, so no new document opens in that instance. */
+export function whenTrapped(listener: (api: Pdfium) => void): void {
+  trapListeners.push(listener);
+}
+
+/** A heap never shrinks. The way to give a large one back is to let its instance go with its last document. */
+export function retireIfSwollen(api: Pdfium): void {
+  if (api.pdfium.HEAPU8.length > MAX_RESTING_HEAP_BYTES) retire(api);
+}
 
 export function allocate(api: Pdfium, size: number): number {
   const pointer = api.pdfium.wasmExports.malloc(size);

@@ -1,15 +1,15 @@
-import type { Rect } from '@/domain/geometry';
 import { toScreenUri } from '../images/screen-uri';
-import { drawPage } from './draw-page';
-import { documentOf } from './sessions';
+import { withPage } from '../pdfium/document';
+import { lendDrawing, type Drawing } from './draw-page';
+import { documentOf, keepPage, recoveryOf } from './sessions';
 
-export interface PictureRequest {
+export interface PictureRequest extends Drawing {
   sessionId: number;
-  page: number;
-  widthPx: number;
-  region?: Rect;
 }
 
-export async function drawPageForScreen({ sessionId, page, widthPx, region }: PictureRequest): Promise<string> {
-  return toScreenUri(drawPage(documentOf(sessionId), page, widthPx, region));
+export async function drawPageForScreen({ sessionId, ...drawing }: PictureRequest): Promise<string> {
+  await recoveryOf(sessionId);
+  const document = documentOf(sessionId);
+  const draw = (pageHandle: number): Promise<string> => lendDrawing(document, pageHandle, drawing, toScreenUri);
+  return drawing.region ? draw(keepPage(sessionId, drawing.page)) : withPage(document, drawing.page, draw);
 }

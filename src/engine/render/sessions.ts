@@ -1,7 +1,8 @@
 import { AppError } from '@/domain/errors';
 import { PAPER_POINTS, type Size } from '@/domain/geometry';
-import { openInPdfium, type PdfiumDocument } from '../pdfium/document';
-import { withMemory } from '../pdfium/runtime';
+import { ignore } from '@/domain/ignore';
+import { loadPage, openInPdfium, type PdfiumDocument } from '../pdfium/document';
+import { whenTrapped, withMemory } from '../pdfium/runtime';
 import type { PdfSource } from '../types';
 
 /** A document that stays open in one worker, for drawing and reading its pages. */
@@ -11,32 +12,76 @@ export interface Session {
   pageSizes: Size[];
 }
 
-const sessions = new Map<number, PdfiumDocument>();
+interface SessionState {
+  source: PdfSource;
+  document: PdfiumDocument;
+  keptPage?: { page: number; handle: number };
+  reopening?: Promise<void>;
+}
+
+const sessions = new Map<number, SessionState>();
+
+async function reopen(sessionId: number, { source }: SessionState): Promise<void> {
+  const document = await openInPdfium(source);
+  if (sessions.has(sessionId)) sessions.set(sessionId, { source, document });
+  else document.close();
+}
+
+whenTrapped((api) => {
+  for (const [sessionId, state] of sessions) {
+    if (state.document.api === api) state.reopening ??= reopen(sessionId, state).catch(ignore);
+  }
+});
+
+function stateOf(sessionId: number): SessionState {
+  const state = sessions.get(sessionId);
+  if (!state) throw new AppError('cancelled');
+  return state;
+}
 
 export function displayedPageSize({ api, handle }: PdfiumDocument, page: number): Size {
   return withMemory(api, 8, (pointer) => {
-    // A page that cannot be read still takes its place among the others.
-    if (!api.FPDF_GetPageSizeByIndexF(handle, page - 1, pointer)) return PAPER_POINTS.a4;
-    return { width: api.pdfium.getValue(pointer, 'float'), height: api.pdfium.getValue(pointer + 4, 'float') };
+    const isRead = api.FPDF_GetPageSizeByIndexF(handle, page - 1, pointer);
+    const [width, height] = [api.pdfium.getValue(pointer, 'float'), api.pdfium.getValue(pointer + 4, 'float')];
+    // A page that cannot be read, or is cropped to nothing, still takes its place among the others.
+    return isRead && width > 0 && height > 0 ? { width, height } : PAPER_POINTS.a4;
   });
 }
 
 export async function openSession({ source }: { source: PdfSource }): Promise<Session> {
   const document = await openInPdfium(source);
+  const pageSizes = Array.from({ length: document.pageCount }, (_, index) => displayedPageSize(document, index + 1));
   // Random, so that an id from before a restart finds no other document.
   const [sessionId] = crypto.getRandomValues(new Uint32Array(1));
-  sessions.set(sessionId, document);
-  const pageSizes = Array.from({ length: document.pageCount }, (_, index) => displayedPageSize(document, index + 1));
+  sessions.set(sessionId, { source, document });
   return { sessionId, pageSizes };
 }
 
+function closeKeptPage(state: SessionState): void {
+  if (state.keptPage) state.document.api.FPDF_ClosePage(state.keptPage.handle);
+  state.keptPage = undefined;
+}
+
 export async function closeSession({ sessionId }: { sessionId: number }): Promise<void> {
-  sessions.get(sessionId)?.close();
+  const state = sessions.get(sessionId);
+  if (!state) return;
   sessions.delete(sessionId);
+  closeKeptPage(state);
+  state.document.close();
 }
 
 export function documentOf(sessionId: number): PdfiumDocument {
-  const document = sessions.get(sessionId);
-  if (!document) throw new AppError('cancelled');
-  return document;
+  return stateOf(sessionId).document;
+}
+
+/** After a trap, sessions move to a fresh instance of PDFium. This waits for that. */
+export async function recoveryOf(sessionId: number): Promise<void> {
+  await stateOf(sessionId).reopening;
+}
+
+/** The page stays loaded until another is kept, so that its tiles share one parse and one decoding of its images. */
+export function keepPage(sessionId: number, page: number): number {
+  const state = stateOf(sessionId);
+  if (state.keptPage?.page !== page) closeKeptPage(state);
+  return (state.keptPage ??= { page, handle: loadPage(state.document, page) }).handle;
 }
