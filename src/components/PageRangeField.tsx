@@ -10,14 +10,14 @@ interface PageRangeFieldProps extends Partial<TextFieldProps> {
   isOptional?: boolean;
 }
 
-export function PageRangeField({ pageCount, problem, isOptional, ...field }: PageRangeFieldProps): ReactNode {
+export function PageRangeField({ pageCount, problem, isOptional, error, ...field }: PageRangeFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField
       label={t('ranges.label')}
       hint={t('ranges.hint', { last: pageCount })}
       placeholder={isOptional ? t('ranges.all') : undefined}
-      error={problem && t(`ranges.${problem.kind}`, { entry: problem.entry, last: pageCount })}
+      error={problem ? t(`ranges.${problem.kind}`, { entry: problem.entry, last: pageCount }) : error}
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       {...field}

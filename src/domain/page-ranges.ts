@@ -47,3 +47,20 @@ export function parseOptionalRanges(typed: string, pageCount: number): ParsedRan
 export function pagesIn(ranges: PageRange[]): number[] {
   return ranges.flatMap(({ first, last }) => Array.from({ length: last - first + 1 }, (_, index) => first + index));
 }
+
+/** A page that is in two ranges counts twice. */
+export function countPagesIn(ranges: PageRange[]): number {
+  return ranges.reduce((count, { first, last }) => count + last - first + 1, 0);
+}
+
+/** Cuts a document into ranges of `length` pages. The last may be shorter. */
+export function rangesOfLength(length: number, pageCount: number): PageRange[] {
+  return Array.from({ length: Math.ceil(pageCount / length) }, (_, index) => ({
+    first: index * length + 1,
+    last: Math.min(pageCount, (index + 1) * length),
+  }));
+}
+
+export function formatRanges(ranges: PageRange[]): string {
+  return ranges.map(({ first, last }) => (first === last ? first : `${first}-${last}`)).join(', ');
+}

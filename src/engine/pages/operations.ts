@@ -1,1 +1,2 @@
-export {};
+export { readMetadata, writeMetadata } from './metadata';
+export { mergePdfs, organizePdf, splitPdf } from './tools';

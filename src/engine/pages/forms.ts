@@ -1,0 +1,79 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { toHex } from '@exodus/bytes/hex.js';
+import { PDFBool, PDFHexString, type PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib';
+import { dictAt, dictsAt, itemsAt, keyOf, nameSpelled, setEntries, textAt, valueAt } from '../pdf/objects';
+import { isPdfString } from '../pdf/strings';
+import type { Excerpt } from './excerpt';
+import { renameClashes } from './field-names';
+import { formOf } from './fields';
+
+export interface FormPart {
+  excerpt: Excerpt;
+  /** The source's top fields that were copied. */
+  roots: PDFDict[];
+}
+
+const FONT_IN_STYLE = /\/([^\s/]+)(?=\s+\S+\s+Tf)/g;
+
+function withDescendants(roots: PDFDict[]): PDFDict[] {
+  const fields = new Set(roots);
+  for (const field of fields) dictsAt(field, 'Kids').forEach((kid) => fields.add(kid));
+  return [...fields];
+}
+
+/** Adds the fonts that these fields are typed in to `fonts`, under new names where another form took theirs. */
+function shareFonts(excerpt: Excerpt, fields: PDFDict[], fonts: PDFDict): void {
+  const own = dictAt(dictAt(formOf(excerpt.source), 'DR'), 'Font');
+  const shared = new Map<string, string>();
+  const share = (name: string): string => {
+    const font = excerpt.copy(own?.get(nameSpelled(name)));
+    let free = name;
+    for (let copy = 2; font && fonts.has(nameSpelled(free)); copy++) free = `${name}_${copy}`;
+    if (font) fonts.set(nameSpelled(free), font);
+    shared.set(name, free);
+    return free;
+  };
+  for (const field of fields) {
+    const style = valueAt(field, 'DA');
+    if (!isPdfString(style)) continue;
+    const before = latin1toString(style.asBytes());
+    const after = before.replace(FONT_IN_STYLE, (_, name: string) => `/${shared.get(name) ?? share(name)}`);
+    if (after !== before) field.set(keyOf('DA'), PDFHexString.of(toHex(latin1fromString(after))));
+  }
+}
+
+/** Redrawing can lose letters in the other forms, so one form gets to ask for it only if it has values to show. */
+function asksForRedraw({ source }: Excerpt, fields: PDFDict[], parts: FormPart[]): boolean {
+  const asks = (form: PDFDict | undefined): boolean => valueAt(form, 'NeedAppearances') === PDFBool.True;
+  if (parts.every(({ excerpt }) => asks(formOf(excerpt.source)))) return true;
+  return asks(formOf(source)) && fields.some((field) => textAt(field, 'V') !== '');
+}
+
+export function joinForms(context: PDFContext, allParts: FormPart[]): PDFRef | undefined {
+  const parts = allParts.filter(({ roots }) => roots.length > 0);
+  if (parts.length === 0) return undefined;
+  const fonts = context.obj({});
+  const joined = context.obj({ DR: { Font: fonts } });
+  const takenNames = new Set<string>();
+  for (const { excerpt, roots } of parts) {
+    const form = formOf(excerpt.source);
+    const tops = excerpt.placesOf(roots).map((ref) => context.lookup(ref) as PDFDict);
+    const fields = withDescendants(tops);
+    const withDefault = (dict: PDFDict, key: string): PDFObject | undefined =>
+      dict.get(keyOf(key)) ?? excerpt.copy(valueAt(form, key));
+    // The first form's defaults become the joined form's. The others' move down to their fields.
+    const isFirst = excerpt === parts[0].excerpt;
+    for (const heir of isFirst ? [joined] : tops) {
+      setEntries(heir, { DA: withDefault(heir, 'DA'), Q: withDefault(heir, 'Q') ?? context.obj(0) });
+    }
+    shareFonts(excerpt, isFirst ? [joined, ...fields] : fields, fonts);
+    renameClashes(tops, fields, takenNames);
+    setEntries(joined, { SigFlags: withDefault(joined, 'SigFlags') });
+    if (asksForRedraw(excerpt, fields, parts)) setEntries(joined, { NeedAppearances: PDFBool.True });
+  }
+  setEntries(joined, {
+    Fields: parts.flatMap(({ excerpt, roots }) => excerpt.placesOf(roots)),
+    CO: parts.flatMap(({ excerpt }) => excerpt.placesOf(itemsAt(formOf(excerpt.source), 'CO'))),
+  });
+  return context.register(joined);
+}

@@ -1,0 +1,31 @@
+import { PDFBool, type PDFDict, type PDFDocument } from 'pdf-lib';
+import { AppError } from '@/domain/errors';
+import { dictAt, valueAt } from '../pdf/objects';
+import { settleInheritance } from '../pdf/page-tree';
+import { createResourcePruner } from '../pdf/resources';
+
+/** A document that pages are taken from. Assembly leaves it fit to use again, so one serves every file of a split. */
+export interface Source {
+  doc: PDFDocument;
+  pages: PDFDict[];
+  pruneResources: ReturnType<typeof createResourcePruner>;
+}
+
+export function toSource(doc: PDFDocument): Source {
+  // Such a form's pages say only "Please wait". All that it holds would be lost with its XFA.
+  const isDrawnFromXfa = valueAt(doc.catalog, 'NeedsRendering') === PDFBool.True;
+  if (isDrawnFromXfa && valueAt(dictAt(doc.catalog, 'AcroForm'), 'XFA')) throw new AppError('xfaOnlyForm');
+  const pages = doc.getPages().map((page) => page.node);
+  pages.forEach(settleInheritance);
+  return { doc, pages, pruneResources: createResourcePruner() };
+}
+
+/** Reads something of each source only once. */
+export function oncePerSource<T extends object>(read: (source: Source) => T): (source: Source) => T {
+  const known = new WeakMap<Source, T>();
+  return (source) => {
+    let value = known.get(source);
+    if (!value) known.set(source, (value = read(source)));
+    return value;
+  };
+}
