@@ -1,1 +1,1 @@
-export {};
+export { fitToSize } from './fit-to-size';

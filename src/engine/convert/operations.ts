@@ -1,1 +1,3 @@
-export {};
+export { checkImageType, imagesToPdf } from './images-to-pdf';
+export { pageToImage } from './page-to-image';
+export { previewText, textToPdf } from './text-to-pdf';

@@ -2,19 +2,17 @@ import decodeJpegBuffer, { init as initJpegDecoder } from '@jsquash/jpeg/decode'
 import encodeJpegBuffer, { init as initJpegEncoder } from '@jsquash/jpeg/encode';
 import decodePngBuffer, { init as initPngDecoder } from '@jsquash/png/decode';
 import encodePngBuffer, { init as initPngEncoder } from '@jsquash/png/encode';
-import { AppError, failingAs } from '@/domain/errors';
-import { LIMITS } from '@/domain/limits';
+import { failingAs } from '@/domain/errors';
 import { once } from '@/domain/once';
 import { loadWasm } from '../assets';
 import type { Pixels } from '../types';
 import { readImageHeader } from './header';
+import { checkPixelCount } from './limit';
 import { turnUpright } from './orientation';
 
 export { imageTypeOf } from './header';
 
 export type JpegOptions = NonNullable<Parameters<typeof encodeJpegBuffer>[1]>;
-
-const MEGAPIXEL = 1_000_000;
 
 const startJpegDecoder = once(async () => initJpegDecoder({ module: await loadWasm('jpegDecoder') }));
 const startJpegEncoder = once(async () => initJpegEncoder({ module: await loadWasm('jpegEncoder') }));
@@ -25,9 +23,7 @@ const startPngEncoder = once(async () => initPngEncoder({ module: await loadWasm
 export function decodeImage(bytes: Uint8Array): Promise<Pixels> {
   return failingAs('damagedImage', async () => {
     const header = readImageHeader(bytes);
-    if (header.width * header.height > LIMITS.imagePixels) {
-      throw new AppError('imageTooLarge', { limit: LIMITS.imagePixels / MEGAPIXEL });
-    }
+    checkPixelCount(header);
     const { buffer } = new Uint8Array(bytes);
     const [start, decode] =
       header.type === 'png' ? [startPngDecoder, decodePngBuffer] : [startJpegDecoder, decodeJpegBuffer];

@@ -1,0 +1,31 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-browser.js';
+import { AppError, failingAs } from '@/domain/errors';
+import { checkFileSize, LIMITS } from '@/domain/limits';
+
+/** Typed text, or the bytes of a text file. */
+export type TextSource = string | Uint8Array;
+
+/** CR CR LF is what CR LF becomes when Windows converts it a second time. */
+const LINE_END = /\r(?:\r?\n)?|[\v\u0085\u2028\u2029]/g;
+/** Byte-order marks, soft hyphens, joiners and the like, and control codes but for tab, line feed and form feed. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x9f]/gu;
+
+function decode(bytes: Uint8Array): Promise<string> {
+  checkFileSize(bytes.length, LIMITS.textBytes);
+  const encoding = getBOMEncoding(bytes) ?? 'utf-8';
+  const decodeStrictly = (): string => {
+    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // UTF-32, and UTF-16 with no mark, can decode without an error, into the wrong letters among NULs.
+    if (text.includes('\0')) throw new AppError('textEncoding');
+    return text;
+  };
+  return failingAs('textEncoding', decodeStrictly, { encoding: encoding.toUpperCase() });
+}
+
+/** The text with its accents composed, one kind of line end, and nothing invisible but spacing. */
+export async function readPlainText(source: TextSource): Promise<string> {
+  const raw = typeof source === 'string' ? source : await decode(source);
+  const text = raw.replace(LINE_END, '\n').replace(INVISIBLE, '').normalize('NFC').trimEnd();
+  if (text === '') throw new AppError('emptyText');
+  return text;
+}
