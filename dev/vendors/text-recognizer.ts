@@ -1,1 +1,3 @@
-export const textRecognizer = undefined;
+import type { TextRecognizer } from '@/services/contracts/text-recognizer';
+
+export const textRecognizer: TextRecognizer = { recognize: async () => '' };

@@ -34,6 +34,15 @@ export function searchKey(text: string): string {
     .replace(HAS_PLAIN_FORM, (character) => PLAIN_FORMS[character]);
 }
 
+export function joinKeys(before: string, after: string): string {
+  return TWO_LETTERS.test(before.slice(-1) + after.charAt(0)) ? `${before} ${after}` : before + after;
+}
+
+/** A `searchKey` that keeps the spaces between letters, so that a plain comparison finds nothing by chance. */
+export function wordsKey(text: string): string {
+  return text.split(/\s+/).map(searchKey).reduce(joinKeys);
+}
+
 /** The text's key, and for each character of that, where it came from. */
 function traceKey(text: string): { key: string; sources: TextRange[] } {
   const known = new Map<string, string>();

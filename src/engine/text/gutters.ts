@@ -1,6 +1,7 @@
 import { boxAround, type Box } from './boxes';
-import { groupBy, lastOf, quantile, splitWhere, sumOf } from './lists';
-import { areInOtherCells, lengthOf, longestOf, toRows, type Run } from './runs';
+import { areColumns } from './columns';
+import { groupBy, lastOf, quantile, splitWhere } from './lists';
+import { lengthOf, type Run } from './runs';
 
 /** A part of a page, cut around two columns. */
 export interface Cut {
@@ -17,9 +18,8 @@ interface Band extends Pick<Box, 'top' | 'bottom'> {
 
 type Strip = Pick<Box, 'left' | 'right'>;
 
-// In ems. LaTeX's gutter at 12 points, the narrowest in common use, is 0.83.
-const MIN_GUTTER = 0.7;
-const MIN_PROSE_WIDTH = 8;
+// In ems. A gutter is wider than a space, and LaTeX's is 0.83 less whatever a line sticks out by.
+const MIN_GUTTER = 0.45;
 const SECTION_GAP = 1.8;
 const MAX_STRIPS = 24;
 
@@ -57,44 +57,23 @@ function trimStrays(bands: Band[], em: number): Band[] {
   return sections.filter((section, index) => !isShort(section) || (index > 0 && index < sections.length - 1)).flat();
 }
 
+/** A last line that is nearer to the wide text below than to the columns is that text's heading. */
+function trimHeading(stretch: Band[], bands: Band[]): Band[] {
+  const [before, last] = stretch.slice(-2);
+  const next = last && bands[bands.indexOf(last) + 1];
+  return next && 1.5 * (next.top - last.bottom) < last.top - before.bottom ? stretch.slice(0, -1) : stretch;
+}
+
+/** A bullet may hang into a gutter. */
+function blocks({ left, right, text }: Run, strip: Strip): boolean {
+  return left < strip.right && right > strip.left && text.length > 1;
+}
+
 function clearStretches(bands: Band[], strip: Strip): Band[][] {
-  const blocked = new Set(
-    bands.filter(({ runs }) => runs.some((run) => run.left < strip.right && run.right > strip.left)),
-  );
+  const blocked = new Set(bands.filter(({ runs }) => runs.some((run) => blocks(run, strip))));
   return splitWhere(bands, (upper, lower) => blocked.has(upper) || blocked.has(lower)).filter(
     ([first]) => !blocked.has(first),
   );
-}
-
-function widthOf(runs: Run[]): number {
-  const { left, right } = boxAround(runs);
-  return right - left;
-}
-
-/** How wide a side's lines are, or 0 if it holds mostly short ones, as bullets, labels and figures are. */
-function proseWidth(rows: Run[][]): number {
-  const cells = rows.flatMap((row) => splitWhere(row, areInOtherCells));
-  const long = cells.filter((cell) => widthOf(cell) >= MIN_PROSE_WIDTH * cell[0].size);
-  const isProse = long.length >= 2 && sumOf(long, lengthOf) >= sumOf(cells, lengthOf) / 2;
-  return isProse ? quantile(long.map(widthOf), 0.75) : 0;
-}
-
-/** In a table the blocks of text on both sides start level, row after row. */
-function startLevel(sides: Run[][][]): boolean {
-  const baselines = sides.map((rows) => rows.map((row) => longestOf(row).baseline));
-  const steps = baselines.flatMap((side) => side.slice(1).map((baseline, index) => baseline - side[index]));
-  const pitch = quantile(steps, 0.1);
-  const [fewer, more] = baselines
-    .map((side) => side.filter((baseline, index) => baseline - side[index - 1] > 1.15 * pitch))
-    .sort((a, b) => a.length - b.length);
-  const level = fewer.filter((start) => more.some((other) => Math.abs(other - start) < 1.5));
-  return level.length >= 2 && level.length >= 0.75 * fewer.length;
-}
-
-function areColumns(left: Run[], right: Run[]): boolean {
-  const sides = [toRows(left), toRows(right)];
-  const [narrow, wide] = sides.map(proseWidth).sort((a, b) => a - b);
-  return narrow > 0 && (narrow > 0.8 * wide || !startLevel(sides));
 }
 
 /** Cuts at the gutter that has the most text beside it. Null if these runs form no columns. */
@@ -107,7 +86,7 @@ export function cutAtGutter(runs: Run[]): Cut | null {
   const bands = toBands(runs);
   const candidates = likelyStrips(runs, MIN_GUTTER * em).flatMap((strip) =>
     clearStretches(bands, strip).map((stretch) => {
-      const beside = trimStrays(stretch, em).flatMap((band) => band.runs);
+      const beside = trimStrays(trimHeading(stretch, bands), em).flatMap((band) => band.runs);
       const left = beside.filter((run) => run.left < strip.left);
       const right = beside.filter((run) => run.left >= strip.left);
       return { left, right, weight: lengthOf(left) * lengthOf(right) };

@@ -97,8 +97,8 @@ export function toRows(runs: Run[]): Run[][] {
   return rows.map((row) => row.sort((a, b) => a.left - b.left));
 }
 
-export function areInOtherCells(before: Run, after: Run): boolean {
-  return gapBetween(before, after) > CELL_GAP * Math.max(before.size, after.size);
+export function areInOtherCells(before: Run, after: Run, minGap = CELL_GAP): boolean {
+  return gapBetween(before, after) > minGap * Math.max(before.size, after.size);
 }
 
 /** What stands between two neighbours in a row. */

@@ -1,9 +1,10 @@
 import type { Rect } from '@/domain/geometry';
-import { searchKey } from '@/domain/phrase';
+import { joinKeys, wordsKey } from '@/domain/phrase';
 import { documentOf } from '../render/sessions';
 import { readCharactersIfSound, type PageCharacters } from './characters';
 import { allLines, findInCharacters } from './find';
 import { textOfRow } from './runs';
+import { BROKEN_WORD, joinAccents } from './spelling';
 
 interface PagesInput {
   sessionId: number;
@@ -65,15 +66,25 @@ export async function findInPages({ phrase, ...input }: PagesInput & { phrase: s
   return { matches, pagesWithoutText, nextPage };
 }
 
+function toIndexedPage(page: number, texts: string[]): IndexedPage {
+  const indexed: IndexedPage = { page, key: '', lines: [] };
+  let end = 0;
+  texts.forEach((text, index) => {
+    const { key } = indexed;
+    indexed.key = BROKEN_WORD.test(texts[index - 1]?.slice(-2) ?? '')
+      ? key + wordsKey(text)
+      : joinKeys(key, wordsKey(text));
+    indexed.lines.push([end, (end += [...indexed.key.slice(key.length)].length), text]);
+  });
+  return indexed;
+}
+
 /** The next few pages, as the library's index stores them. */
 export async function indexPages(input: PagesInput): Promise<IndexedPages> {
   const pages: IndexedPage[] = [];
   const nextPage = visitPages(input, INDEX_MILLISECONDS, (page, content) => {
-    const texts = allLines(content?.characters ?? []).map(textOfRow);
-    const keys = texts.map(searchKey);
-    let end = 0;
-    const lines: IndexedPage['lines'] = texts.map((text, index) => [end, (end += [...keys[index]].length), text]);
-    if (end > 0) pages.push({ page, key: keys.join(''), lines });
+    const lines = allLines(joinAccents(content?.characters ?? []));
+    if (lines.length > 0) pages.push(toIndexedPage(page, lines.map(textOfRow)));
   });
   return { pages, nextPage };
 }

@@ -11,7 +11,9 @@ const BATCH_LENGTH = 50;
 export interface LibrarySearch {
   /** Undefined for a blank query, and until the first answer. */
   hits: SearchHit[] | undefined;
+  hasFailed: boolean;
   loadMore(): void;
+  reload(): void;
 }
 
 function joinBatches({ pages }: { pages: SearchHit[][] }): SearchHit[] {
@@ -21,7 +23,7 @@ function joinBatches({ pages }: { pages: SearchHit[][] }): SearchHit[] {
 export function useLibrarySearch(typed: string, order: DocumentOrder): LibrarySearch {
   const { library } = useRuntime();
   const query = typed.trim();
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...SEARCH_KEY, order, query],
     queryFn: ({ pageParam }) =>
       searchLibrary(library.database, { query, order, limit: BATCH_LENGTH, offset: pageParam }),
@@ -32,5 +34,10 @@ export function useLibrarySearch(typed: string, order: DocumentOrder): LibrarySe
     select: joinBatches,
     gcTime: 0,
   });
-  return { hits: query ? data : undefined, loadMore: () => void (query && fetchNextPage({ cancelRefetch: false })) };
+  return {
+    hits: query ? data : undefined,
+    hasFailed: isError,
+    reload: () => void refetch(),
+    loadMore: () => void (query && fetchNextPage({ cancelRefetch: false })),
+  };
 }

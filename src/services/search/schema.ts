@@ -1,4 +1,5 @@
 // Every row hangs from its document by foreign keys, so the library's own transaction erases the text.
+// An entry stands for one revision, and its id is never used again.
 // Keys and lines are apart so that a search reads only the keys.
 export const SEARCH_SCHEMA = `
   CREATE TABLE searchEntries (
@@ -8,7 +9,7 @@ export const SEARCH_SCHEMA = `
     nextPage INTEGER DEFAULT 1,
     attempts INTEGER NOT NULL DEFAULT 0
   );
-  CREATE INDEX searchEntriesToRead ON searchEntries (attempts) WHERE nextPage IS NOT NULL;
+  CREATE INDEX searchEntriesToRead ON searchEntries (entryId) WHERE nextPage IS NOT NULL;
 
   CREATE TABLE searchKeys (
     entryId INTEGER NOT NULL REFERENCES searchEntries ON DELETE CASCADE,

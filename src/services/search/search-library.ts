@@ -1,8 +1,8 @@
 import type { DocumentOrder, DocumentRecord } from '@/domain/document';
 import { fold } from '@/domain/fold';
-import { findRanges, searchKey } from '@/domain/phrase';
+import { findRanges, wordsKey } from '@/domain/phrase';
 import type { Sql } from '../library/database';
-import { selectRecords } from '../library/records';
+import { ORDER_CLAUSES, selectRecords } from '../library/records';
 
 export interface SearchHit {
   document: DocumentRecord;
@@ -26,12 +26,6 @@ interface Candidate {
   page: number;
 }
 
-const ORDER_CLAUSES: Record<DocumentOrder, string> = {
-  date: 'updatedAt DESC',
-  name: 'foldedName',
-  size: 'sizeBytes DESC',
-};
-
 const SNIPPET_LEAD = 24;
 const SNIPPET_TAIL = 90;
 
@@ -40,15 +34,15 @@ function candidatesQuery(order: DocumentOrder): string {
   return `
     WITH words AS MATERIALIZED (SELECT value AS word FROM json_each(?1)),
     judged AS MATERIALIZED (
-      SELECT id, entryId, updatedAt, foldedName, sizeBytes,
+      SELECT id, entryId,
         CASE WHEN ${hasEveryWord("foldedName || ' ' || coalesce(foldedDetails, '')")} THEN 0 ELSE (
           SELECT page FROM searchKeys
           WHERE entryId = searchEntries.entryId AND ?2 != '' AND instr(pageKey, ?2) ORDER BY page LIMIT 1
         ) END AS page
       FROM documents LEFT JOIN searchEntries ON documentId = id WHERE deletedAt IS NULL
     )
-    SELECT id, entryId, page FROM judged WHERE page IS NOT NULL
-    ORDER BY page > 0, ${ORDER_CLAUSES[order]}, id LIMIT ?3 OFFSET ?4`;
+    SELECT id, entryId, page FROM judged CROSS JOIN documents USING (id) WHERE page IS NOT NULL
+    ORDER BY page > 0, ${ORDER_CLAUSES[order]} LIMIT ?3 OFFSET ?4`;
 }
 
 const PASSAGES_QUERY = `
@@ -69,9 +63,17 @@ function toSnippet(passage: string, query: string): string | undefined {
   return (lead + passage.slice(match.start, match.end + SNIPPET_TAIL)).replace(/\s+/g, ' ');
 }
 
+/** The details that hold the words which the name lacks. */
+function matchingDetails({ name, title, author, keywords }: DocumentRecord, words: string[]): string | undefined {
+  const lacking = words.filter((word) => !fold(name).includes(word));
+  const details = [title, author, ...keywords].filter((detail) => lacking.some((word) => fold(detail).includes(word)));
+  return details.join(', ') || undefined;
+}
+
+/** Matches in the name and details come first. They need every word, in any order, and the text needs the phrase. */
 export async function searchLibrary(sql: Sql, { query, order, limit, offset }: SearchRequest): Promise<SearchHit[]> {
   const words = fold(query).split(/\s+/).filter(Boolean);
-  const key = searchKey(query);
+  const key = wordsKey(query);
   const candidates = await sql.all<Candidate>(candidatesQuery(order), [JSON.stringify(words), key, limit, offset]);
   const listed = JSON.stringify(candidates);
   const records = await selectRecords(sql, "WHERE id IN (SELECT value ->> 'id' FROM json_each(?))", [listed]);
@@ -80,6 +82,8 @@ export async function searchLibrary(sql: Sql, { query, order, limit, offset }: S
     const document = records.find((record) => record.id === id);
     const passage = passages.find((row) => row.entryId === entryId)?.passage;
     if (!document) return [];
-    return passage ? { document, page, snippet: toSnippet(passage, query) } : { document };
+    return passage
+      ? { document, page, snippet: toSnippet(passage, query) }
+      : { document, snippet: matchingDetails(document, words) };
   });
 }

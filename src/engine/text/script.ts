@@ -1,0 +1,94 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { fitWithin } from '@/domain/geometry';
+import { encodeJpeg } from '../images/codecs';
+import type { PdfiumDocument } from '../pdfium/document';
+import { drawPage } from '../render/draw-page';
+import { displayedPageSize, documentOf } from '../render/sessions';
+import { guessLanguage, statedLanguage } from './language';
+import { paragraphsOfPage } from './page-text';
+import { BULLET, findRunOn } from './paragraphs';
+import { splitSentences } from './sentences';
+import { joinLines, toPlainText } from './spelling';
+
+/** One utterance. */
+export interface Sentence {
+  text: string;
+  startsParagraph: boolean;
+}
+
+export interface PageScript {
+  sentences: Sentence[];
+  /** A page can have text and no sentence, when all of it ends one from the page before. */
+  hasText: boolean;
+}
+
+interface PageInput {
+  sessionId: number;
+  page: number;
+}
+
+const RECOGNITION_BOUNDS = { width: 2000, height: 2000 };
+
+function toSentences(paragraphs: string[], language: string | null): Sentence[] {
+  return paragraphs.flatMap((paragraph) =>
+    splitSentences(paragraph.replace(BULLET, ''), language)
+      .filter((text) => /[\p{L}\p{N}]/u.test(text))
+      .map((text, index) => ({ text, startsParagraph: index === 0 })),
+  );
+}
+
+function wordsOf(document: PdfiumDocument, page: number): string {
+  return paragraphsOfPage(document, page)
+    .map(({ text }) => text)
+    .join(' ');
+}
+
+/** The page's own words come first, since many a file states only the language of the program that made it. */
+function grammarOf(document: PdfiumDocument, page: number): string | null {
+  return guessLanguage(wordsOf(document, page)) ?? statedLanguage(document)?.slice(0, 2).toLowerCase() ?? null;
+}
+
+/** A sentence that runs over the foot of a page belongs to the page that it starts on. */
+export function sentencesOfPage(document: PdfiumDocument, page: number): Sentence[] {
+  const own = paragraphsOfPage(document, page);
+  if (own.length === 0) return [];
+  const arriving = findRunOn(paragraphsOfPage(document, page - 1), own);
+  const leaving = findRunOn(own, paragraphsOfPage(document, page + 1));
+  const firstSentence = (text: string, onPage: number): string => splitSentences(text, grammarOf(document, onPage))[0];
+  const texts = own.map((paragraph) => {
+    const { text } = paragraph;
+    const rest = paragraph === arriving?.start ? text.slice(firstSentence(text, page).length) : text;
+    return paragraph === leaving?.end ? joinLines(rest, firstSentence(leaving.start.text, page + 1)) : rest;
+  });
+  return toSentences(texts, grammarOf(document, page));
+}
+
+export async function readSentences({ sessionId, page }: PageInput): Promise<PageScript> {
+  const document = documentOf(sessionId);
+  return { sentences: sentencesOfPage(document, page), hasText: paragraphsOfPage(document, page).length > 0 };
+}
+
+/** The language that the document states or, failing that, the one that its words from `page` on suggest. */
+export async function readLanguage({ sessionId, page }: PageInput): Promise<string | null> {
+  const document = documentOf(sessionId);
+  return statedLanguage(document) ?? guessLanguage(`${wordsOf(document, page)} ${wordsOf(document, page + 1)}`);
+}
+
+/** A JPEG data URI. */
+export async function drawPageForRecognition({ sessionId, page }: PageInput): Promise<string> {
+  const document = documentOf(sessionId);
+  const { width } = fitWithin(displayedPageSize(document, page), RECOGNITION_BOUNDS);
+  const jpeg = await encodeJpeg(drawPage(document, page, width), { quality: 80, progressive: false });
+  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
+}
+
+/** For recognized text, in which a blank line parts the paragraphs. */
+export async function splitIntoSentences({ text }: { text: string }): Promise<Sentence[]> {
+  const paragraphs = text.split(/\n\s*\n/).map((paragraph) =>
+    paragraph
+      .split('\n')
+      .map(toPlainText)
+      .reduce((joined, line) => joinLines(joined, line, text)),
+  );
+  return toSentences(paragraphs, guessLanguage(text));
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { OpeningView } from '@/components/document/OpeningView';
+import { EmptyState } from '@/components/EmptyState';
+import { Label } from '@/components/Label';
+import { layout } from '@/components/layout';
+import { describeFailure } from '@/services/formats';
+import type { Player } from '@/services/listen/player';
+import type { Place } from '@/services/listen/script';
+import { SentenceList } from './SentenceList';
+
+interface PageTextProps {
+  player: Player;
+  pageCount: number;
+  /** How much of the bottom lies behind the bar. */
+  coveredHeight: number;
+  onPlay(from: Place): void;
+}
+
+function NoSentences({ player, pageCount }: Pick<PageTextProps, 'player' | 'pageCount'>): ReactNode {
+  const { t } = useTranslation(['listen', 'common']);
+  const { page, content, failure } = useStore(player.state);
+  if (failure) {
+    return (
+      <EmptyState icon="alert-circle" title={t('pageFailed')} message={describeFailure(failure)}>
+        <Button label={t('common:retry')} onPress={() => player.goTo(player.resumePlace)} />
+      </EmptyState>
+    );
+  }
+  if (!content) return <OpeningView opening={{ phase: 'loading' }} />;
+  if (!content.hasText) {
+    return (
+      <EmptyState
+        icon="image"
+        title={t('noText.title')}
+        message={t(page < pageCount ? 'noText.goOn' : 'noText.last')}
+      />
+    );
+  }
+  return (
+    <Label color="muted" style={layout.page}>
+      {t('onlyRunOn')}
+    </Label>
+  );
+}
+
+export function PageText({ player, pageCount, coveredHeight, onPlay }: PageTextProps): ReactNode {
+  const { page, sentence, content, failure, status } = useStore(player.state);
+  if (failure || !content?.sentences.length) {
+    return (
+      <View style={[layout.fill, { paddingBottom: coveredHeight }]}>
+        <NoSentences player={player} pageCount={pageCount} />
+      </View>
+    );
+  }
+  return (
+    <SentenceList
+      key={page}
+      sentences={content.sentences}
+      current={status === 'finished' ? null : sentence}
+      coveredHeight={coveredHeight}
+      onChoose={(chosen) => onPlay({ page, sentence: chosen })}
+    />
+  );
+}
