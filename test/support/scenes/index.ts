@@ -1,41 +1,107 @@
-import type { Quad } from '@/domain/geometry';
+import type { Point, Quad, Size } from '@/domain/geometry';
 import type { Pixels } from '@/engine/types';
-import { makeRandom } from './random';
+import { DOCUMENTS } from './artwork';
+import { expose } from './camera';
+import { Canvas } from './canvas';
+import { cornersOf, lay, type Pose } from './placing';
+import { addCables, addClutter, addFingers, addFurniture, addKeyboard, addPapers, addShadow } from './props';
+import { makeRandom, type Random } from './random';
+import { pickSurface, SURFACES } from './surfaces';
 
-const MILLIMETRES = { sheet: [210, 297], card: [85.6, 54], receipt: [80, 200] };
+export { overlap } from './overlap';
 
-export interface SceneOptions {
-  width?: number;
-  height?: number;
-  document?: keyof typeof MILLIMETRES;
+export const HAZARDS = [
+  'clutter',
+  'papers',
+  'keyboard',
+  'cables',
+  'fingers',
+  'whiteDesk',
+  'cornerOut',
+  'furniture',
+  'shadow',
+  'curl',
+] as const;
+
+export type Hazard = (typeof HAZARDS)[number];
+
+export interface SceneOptions extends Partial<Size> {
+  document?: keyof typeof DOCUMENTS;
+  /** With none, the document lies nearly straight on a plain, darker desk, in good light. */
+  hazards?: Hazard[];
+}
+
+const CARD_CORNER_RADIUS = 32;
+
+const toPixels = ({ data, width, height }: Canvas): Pixels => ({ data, width, height });
+
+function setDesk(random: Random, { width = 720, height = 960, hazards = [] }: SceneOptions) {
+  const photo = new Canvas(width, height);
+  const usual = hazards.length > 0 ? SURFACES.busy : SURFACES.plain;
+  photo.fill(pickSurface(photo, random, hazards.includes('whiteDesk') ? SURFACES.white : usual));
+  if (hazards.includes('furniture')) addFurniture(photo, random);
+  if (hazards.includes('keyboard')) addKeyboard(photo, random);
+  if (hazards.includes('papers')) addPapers(photo, random);
+  if (hazards.includes('clutter')) addClutter(photo, random);
+  return photo;
+}
+
+function choosePose(photo: Canvas, random: Random, artwork: Canvas, hazards: Hazard[]): Pose {
+  const isCareless = hazards.length > 0;
+  const wobble = (careful: number, careless: number) => random.between(-1, 1) * (isCareless ? careless : careful);
+  const centre = { x: photo.width * (0.5 + wobble(0.02, 0.1)), y: photo.height * (0.5 + wobble(0.02, 0.1)) };
+  const turn = wobble(0.15, random.pick([0.15, 0.3, 0.7]));
+  const pose = { centre, turn, pitch: wobble(0.15, 0.55), yaw: wobble(0.1, 0.3), scale: photo.unit / artwork.unit };
+  const isOutside = ({ x, y }: Point) => x < 0 || y < 0 || x > photo.width || y > photo.height;
+  while (cornersOf(photo, artwork, pose).some(isOutside)) pose.scale *= 0.98;
+  const fill = hazards.includes('cornerOut') ? random.between(1.06, 1.2) : 0.8 + wobble(0.06, 0.2);
+  return { ...pose, scale: pose.scale * fill };
+}
+
+function shoot(photo: Canvas, random: Random, hazards: Hazard[] = []) {
+  if (hazards.includes('cables')) addCables(photo, random);
+  if (hazards.includes('shadow')) addShadow(photo, random);
+  expose(photo, random, hazards.length > 0);
+  return toPixels(photo);
 }
 
 /** A photo of a printed document on a desk. `corners` are fractions of it, clockwise from the top left. */
 export function makeScene(seed: number, options: SceneOptions = {}): { pixels: Pixels; corners: Quad } {
-  const { width = 720, height = 960, document = 'sheet' } = options;
+  const { document = 'sheet', hazards = [] } = options;
   const random = makeRandom(seed);
-  const [across, down] = MILLIMETRES[document];
-  const scale = Math.min(width / across, height / down) * random.between(0.6, 0.75);
-  const turn = random.between(-0.15, 0.15);
-  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
-  const data = new Uint8ClampedArray(width * height * 4).fill(255);
-  for (let i = 0; i < width * height; i++) {
-    const x = (i % width) - width / 2;
-    const y = Math.floor(i / width) - height / 2;
-    const u = (x * cos + y * sin) / (across * scale);
-    const v = (y * cos - x * sin) / (down * scale);
-    const reach = Math.max(Math.abs(u), Math.abs(v));
-    const isInk = reach < 0.4 && ((v + 1) * 40) % 1 < 0.3 && ((u + 1) * 70) % 1 < 0.6;
-    for (let c = 0; c < 3; c++) data[4 * i + c] = reach > 0.5 ? 110 - 25 * c : isInk ? 40 : 235;
-  }
-  const corners = [
-    [-0.5, -0.5],
-    [0.5, -0.5],
-    [0.5, 0.5],
-    [-0.5, 0.5],
-  ].map(([u, v]) => ({
-    x: 0.5 + ((u * across * cos - v * down * sin) * scale) / width,
-    y: 0.5 + ((u * across * sin + v * down * cos) * scale) / height,
-  }));
-  return { pixels: { data, width, height }, corners: corners as Quad };
+  const photo = setDesk(random, options);
+  const artwork = DOCUMENTS[document](random);
+  const pose = choosePose(photo, random, artwork, hazards);
+  const shape = document === 'card' ? { radius: CARD_CORNER_RADIUS } : { curl: hazards.includes('curl') ? 0.02 : 0 };
+  lay(photo, random, artwork, pose, shape);
+  const corners = cornersOf(photo, artwork, pose);
+  if (hazards.includes('fingers')) addFingers(photo, random, corners);
+  return {
+    pixels: shoot(photo, random, hazards),
+    corners: corners.map(({ x, y }) => ({ x: x / photo.width, y: y / photo.height })) as Quad,
+  };
+}
+
+/** Any document, with one hazard for certain and each other by chance: about three in all. */
+export function hardOptions(seed: number): SceneOptions {
+  const random = makeRandom(~seed);
+  const [width, height] = random.pick([
+    [720, 960],
+    [540, 960],
+    [960, 540],
+  ]);
+  const hazards = HAZARDS.filter((_, i) => i === seed % HAZARDS.length || random.chance(0.2));
+  return { width, height, hazards, document: random.pick(['sheet', 'sheet', 'card', 'card', 'receipt'] as const) };
+}
+
+/** The same desk with no document on it, nor any other paper. */
+export function makeEmptyScene(seed: number, options: SceneOptions = {}): Pixels {
+  const random = makeRandom(seed);
+  const hazards = options.hazards?.filter((hazard) => hazard !== 'papers');
+  return shoot(setDesk(random, { ...options, hazards }), random, hazards);
+}
+
+/** A page with no border, as a screenshot or a flatbed gives it: text, tables and pictures on plain paper. */
+export function makeFlatPage(seed: number): Pixels {
+  return toPixels(DOCUMENTS.sheet(makeRandom(seed)));
 }

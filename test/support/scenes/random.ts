@@ -15,3 +15,20 @@ export function makeRandom(seed: number) {
 }
 
 export type Random = ReturnType<typeof makeRandom>;
+
+const LATTICE = 64;
+
+/** Smooth noise from -1 to 1, with about one bump a unit. */
+export function makeNoise(random: Random) {
+  const values = Float32Array.from({ length: LATTICE ** 2 }, () => random.between(-1, 1));
+  const at = (column: number, row: number) => values[(row & (LATTICE - 1)) * LATTICE + (column & (LATTICE - 1))];
+  return (x: number, y: number) => {
+    const column = Math.floor(x);
+    const row = Math.floor(y);
+    const upper = at(column, row) + (at(column + 1, row) - at(column, row)) * (x - column);
+    const lower = at(column, row + 1) + (at(column + 1, row + 1) - at(column, row + 1)) * (x - column);
+    return upper + (lower - upper) * (y - row);
+  };
+}
+
+export const anyColour = (random: Random, min = 20, max = 235) => [0, 1, 2].map(() => random.between(min, max));

@@ -1,0 +1,127 @@
+import type { Rect } from '@/domain/geometry';
+import { Canvas, dim, grey, mix, type Colour } from './canvas';
+import { anyColour, makeNoise, type Random } from './random';
+
+interface Pen {
+  canvas: Canvas;
+  random: Random;
+  ink: Colour;
+  letterHeight: number;
+}
+
+type Block = (pen: Pen, area: Rect) => void;
+
+const text: Block = ({ canvas, random, ink, letterHeight: size }, { x, y, width, height }) => {
+  const leading = size * random.between(1.6, 2.4);
+  for (let top = y; top + size <= y + height; top += leading) {
+    const end = x + width * (random.chance(0.6) ? 1 : random.between(0.3, 1));
+    for (let left = x; left + size < end; left += size * (random.chance(0.18) ? 1.5 : 0.8)) {
+      canvas.box(left + random.pick([0, 0.4]) * size, top, size / 6, size, ink);
+      canvas.box(left, top + random.pick([0, 0.4, 0.85]) * size, size * 0.6, size / 6, ink);
+    }
+  }
+};
+
+const outline: Block = ({ canvas, ink }, { x, y, width, height }) => {
+  for (const top of [y, y + height]) canvas.box(x, top, width, 2, ink);
+  for (const left of [x, x + width]) canvas.box(left, y, 2, height, ink);
+};
+
+const table: Block = (pen, area) => {
+  const [rows, columns] = [Math.ceil(area.height / 50), pen.random.pick([1, 3, 4])];
+  const [width, height] = [area.width / columns, area.height / rows];
+  if (pen.random.chance(0.4)) pen.canvas.box(area.x, area.y, area.width, area.height, anyColour(pen.random, 185, 220));
+  if (pen.random.chance(0.6)) pen.canvas.box(area.x, area.y, area.width, height, anyColour(pen.random, 20, 150));
+  for (let cell = 0; cell < rows * columns; cell++) {
+    const [x, y] = [area.x + (cell % columns) * width, area.y + Math.floor(cell / columns) * height];
+    outline(pen, { x, y, width, height });
+    text(pen, { x: x + 10, y: y + 12, width: width * 0.6, height: pen.letterHeight });
+  }
+};
+
+const picture: Block = ({ canvas, random }, { x, y, width, height }) => {
+  const [noise, dark, light] = [makeNoise(random), anyColour(random, 10, 60), anyColour(random, 130, 210)];
+  canvas.around(
+    [
+      { x, y },
+      { x: x + width, y: y + height },
+    ],
+    0,
+    (u, v) =>
+      canvas.blend(u, v, mix(dark, light, 0.5 + 0.5 * Math.tanh(3 * noise(u / 90, v / 90) + noise(u / 15, v / 15)))),
+  );
+};
+
+const blank: Block = () => {};
+
+function page(random: Random, width: number, height: number, letterHeight: number, blocks: Block[]) {
+  const canvas = new Canvas(width, height);
+  canvas.box(0, 0, width, height, anyColour(random, random.chance(0.1) ? 195 : 232, 244));
+  const pen = { canvas, random, letterHeight, ink: grey(random.between(15, 110)) };
+  const margin = width * random.between(0.05, 0.13);
+  for (let y = margin; y < height - margin - 60;) {
+    const area = {
+      x: margin,
+      y,
+      width: width - 2 * margin,
+      height: Math.min(random.between(100, 420), height - margin - y),
+    };
+    (y === margin ? text : random.pick(blocks))(pen, area);
+    y += area.height + 25;
+  }
+  return canvas;
+}
+
+function card(random: Random) {
+  const canvas = new Canvas(856, 540);
+  const [noise, ...tints] = [makeNoise(random), anyColour(random, 190, 245), anyColour(random, 190, 245)];
+  canvas.fill((x, y) => dim(mix(tints[0], tints[1], 0.5 + noise(x / 300, y / 300)), 1 + 0.04 * noise(x / 14, y / 14)));
+  const pen = { canvas, random, letterHeight: random.between(16, 26), ink: anyColour(random, 10, 80) };
+  if (random.chance(0.25)) {
+    const magneticStripe = grey(random.between(20, 60));
+    canvas.box(0, random.between(30, 55), 856, 120, magneticStripe);
+    text(pen, { x: 40, y: 220, width: 776, height: 290 });
+    return canvas;
+  }
+  if (random.chance(0.35)) canvas.box(0, 0, 856, random.between(80, 120), anyColour(random, 90, 230));
+  if (random.chance(0.5)) canvas.box(25, 25, 150, 100, anyColour(random));
+  text({ ...pen, letterHeight: 34 }, { x: 200, y: 30, width: 620, height: 40 });
+  const isPortraitLeft = random.chance(0.7);
+  picture(pen, { x: isPortraitLeft ? 35 : 590, y: 150, width: 230, height: 290 });
+  text(pen, { x: isPortraitLeft ? 300 : 40, y: 130, width: 510, height: 380 });
+  return canvas;
+}
+
+/** Each draws a document flat, in its true proportions. */
+export const DOCUMENTS = {
+  sheet: (random: Random) =>
+    page(random, 840, 1188, random.between(9, 14), [text, text, table, table, picture, blank, blank]),
+  receipt: (random: Random) => page(random, 400, 1000, random.between(12, 20), [text, text, text, blank]),
+  card,
+};
+
+export function keyboard(random: Random) {
+  const canvas = new Canvas(900, 380);
+  const [body, key, legend] = random
+    .pick([
+      [15, 42, 220],
+      [185, 232, 90],
+    ])
+    .map(grey);
+  canvas.box(0, 0, 900, 380, body);
+  for (let y = 12; y < 330; y += 60) {
+    for (let x = random.between(10, 40); x < 840; x += 60) {
+      canvas.box(x - 1, y - 1, 53, 54, dim(body, 0.5));
+      canvas.box(x, y, 50, 50, key);
+      text({ canvas, random, ink: legend, letterHeight: 12 }, { x: x + 10, y: y + 10, width: 22, height: 13 });
+    }
+  }
+  return canvas;
+}
+
+/** A box, a ruler or a mat: a rectangle with nothing printed on it. */
+export function slab(random: Random) {
+  const canvas = new Canvas(100, Math.round(random.between(12, 90)));
+  canvas.box(0, 0, 100, 100, random.chance(0.3) ? grey(random.between(15, 70)) : anyColour(random));
+  return canvas;
+}
