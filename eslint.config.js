@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
+const hermesRules = require('./scripts/hermes-rules');
 
 /** What each folder of src/ may import, beside itself. */
 const MAY_IMPORT = {
@@ -59,5 +60,6 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
+  { files: ['index.ts', 'src/**'], ignores: ['src/engine/**'], rules: hermesRules },
   ...Object.keys(MAY_IMPORT).map(importDirections),
 ]);

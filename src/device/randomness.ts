@@ -1,4 +1,4 @@
 import { getRandomValues } from 'expo-crypto';
 
 // Hermes has no `crypto`, which uuid needs.
-globalThis.crypto ??= { getRandomValues } as Crypto;
+Object.assign(globalThis, { crypto: { getRandomValues } });

@@ -2,7 +2,14 @@ import * as mupdf from 'mupdf';
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
 /** Page n shows "<marker> n". `change(doc)` may add anything else. */
-export async function makePdf({ pages = 1, marker = 'Page', size = [595, 842], rotate = 0, change } = {}) {
+export async function makePdf({
+  pages = 1,
+  marker = 'Page',
+  size = [595, 842],
+  rotate = 0,
+  objectStreams = true,
+  change,
+} = {}) {
   const doc = await PDFDocument.create();
   const font = await doc.embedFont(StandardFonts.Helvetica);
   for (let number = 1; number <= pages; number++) {
@@ -11,7 +18,7 @@ export async function makePdf({ pages = 1, marker = 'Page', size = [595, 842], r
     page.setRotation(degrees(rotate));
   }
   await change?.(doc, font);
-  return doc.save();
+  return doc.save({ useObjectStreams: objectStreams });
 }
 
 /** Encrypted by MuPDF. With no password, the file is only restricted. */

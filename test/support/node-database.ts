@@ -20,7 +20,6 @@ export function nodeDatabaseFile() {
       // As after a restart: the last run's connection is gone, with any transaction that it had begun.
       close();
       const opened = (database = new sqlite.Database(path));
-      opened.exec('PRAGMA synchronous = OFF');
       return {
         exec: async (statements) => opened.exec(statements),
         run: async (statement, values) => opened.run(statement, values),
