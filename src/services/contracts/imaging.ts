@@ -1,1 +1,55 @@
-export type Imaging = unknown;
+import type { Size } from '@/domain/geometry';
+import type { Homography } from '@/domain/perspective';
+import type { Lighting } from '@/engine/scan/lighting';
+import type { Outline } from '@/domain/lettering';
+
+export interface Jpeg extends Size {
+  base64: string;
+}
+
+export interface Shrinking {
+  /** A smaller photo keeps its size. */
+  longSide: number;
+  quality: number;
+}
+
+export interface ShrunkPhoto extends Jpeg {
+  /** Of the upright photo, before it was shrunk. */
+  original: Size;
+}
+
+/** What a filter does once the lighting is divided out. Levels are shares of the paper's brightness. */
+export interface Toning extends Lighting {
+  white: number;
+  gamma: number;
+  saturation: number;
+  sharpening: number;
+}
+
+/** All that it takes to draw a page from its photo. */
+export interface PageRecipe {
+  size: Size;
+  /** From fractions of the page to fractions of the upright photo. */
+  toPhoto: Homography;
+  /** The long side at which the photo has one pixel for each of the page's. */
+  neededPhotoSide: number;
+  /** Null keeps the photo's own colours. */
+  toning: Toning | null;
+  /** Null for a sheet. */
+  card: { cornerRadius: number; purposeLines: Outline[] } | null;
+  /** JPEG qualities, tried in turn until the picture takes at most `maxBytes`. */
+  qualities: number[];
+  maxBytes: number;
+}
+
+/** `photo` is the location of an image file. A call gives null if the file cannot be decoded. */
+export interface ImagingThread {
+  shrinkPhoto(photo: string, shrinking: Shrinking): Promise<ShrunkPhoto | null>;
+  drawPage(photo: string, recipe: PageRecipe): Promise<Jpeg | null>;
+}
+
+/** Runs Skia away from the screen's thread. */
+export interface Imaging {
+  /** The thread lasts as long as the app. */
+  startThread(): ImagingThread;
+}

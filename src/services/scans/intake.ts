@@ -1,0 +1,87 @@
+import { v4 as uuid } from 'uuid';
+import { AppError, failingAs } from '@/domain/errors';
+import type { Quad, Size } from '@/domain/geometry';
+import { FULL_FRAME, MAX_SCAN_PAGES, startingFilter, withPage, type ScanFilter, type ScanPage } from '@/domain/scan';
+import type { Inspection } from '@/engine/scan/inspect-photo';
+import type { FileStore } from '../contracts/file-store';
+import type { Shrinking, ShrunkPhoto } from '../contracts/imaging';
+import type { Engine } from '../engine/client';
+import { requireFreeSpace } from '../storage/checks';
+import type { Darkroom } from './darkroom';
+import { SMALL_PHOTO } from './recipe';
+import { photoPaths, rawPhotoPath, smallPhotoPath } from './scan-folder';
+import type { ScanStore } from './scan-store';
+
+export interface IntakeTools {
+  files: FileStore;
+  engine: Engine;
+  darkroom: Darkroom;
+  store: ScanStore;
+}
+
+export interface NewPhoto {
+  /** The caller removes this file afterwards. */
+  location: string;
+  preferredFilter: ScanFilter;
+  /** The id of the page that it replaces. */
+  retakes?: string;
+  /** Where to crop if no edges are found. Without it, the whole photo is kept. */
+  expectedCorners?(photoSize: Size): Quad;
+}
+
+/** What the camera sees. */
+export interface Sighting extends Inspection {
+  photoSize: Size;
+}
+
+const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
+/** 16 megapixels. A larger photo adds nothing to a page, and could exhaust a phone each time that it is decoded. */
+const LARGEST_RAW_PHOTO: Shrinking = { longSide: 4672, quality: 95 };
+
+async function inspect(engine: Engine, photo: ShrunkPhoto, known: ScanPage[]): Promise<Inspection> {
+  const image = await engine.uploadBase64(photo.base64);
+  const knownFingerprints = known.map(({ fingerprint }) => fingerprint);
+  return engine.run('inspectPhoto', { image, knownFingerprints }).finally(() => engine.release(image));
+}
+
+export async function sight(
+  { engine, darkroom, store }: IntakeTools,
+  sample: string,
+  retakes?: string,
+): Promise<Sighting> {
+  const photo = await darkroom.shrinkPhoto(sample, SAMPLE);
+  const known = store.state.getState().pages.filter(({ id }) => id !== retakes);
+  return { ...(await inspect(engine, photo, known)), photoSize: photo.original };
+}
+
+function keepPhoto({ files, darkroom }: IntakeTools, id: string, location: string, small: ShrunkPhoto): Promise<void> {
+  return failingAs('storageFailed', async () => {
+    await files.appendBase64(smallPhotoPath(id), small.base64);
+    if (Math.max(small.original.width, small.original.height) <= LARGEST_RAW_PHOTO.longSide) {
+      return files.copy(location, rawPhotoPath(id));
+    }
+    await files.appendBase64(rawPhotoPath(id), (await darkroom.shrinkPhoto(location, LARGEST_RAW_PHOTO)).base64);
+  });
+}
+
+/** The one way in, for the shutter, the photo picker and the system's camera. */
+export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<Omit<ScanPage, 'side'>> {
+  const { files, engine, darkroom, store } = tools;
+  const { mode, pages } = store.state.getState();
+  if (!photo.retakes && pages.length >= MAX_SCAN_PAGES[mode]) {
+    throw new AppError('tooManyPages', { limit: MAX_SCAN_PAGES[mode] });
+  }
+  const [small] = await Promise.all([darkroom.shrinkPhoto(photo.location, SMALL_PHOTO), requireFreeSpace(files)]);
+  const id = uuid();
+  const steps = [inspect(engine, small, []), keepPhoto(tools, id, photo.location, small)] as const;
+  const [{ isKnown, ...found }] = await Promise.all(steps).catch(async (error: unknown) => {
+    await Promise.allSettled(steps);
+    await Promise.allSettled(photoPaths(id).map((path) => files.remove(path)));
+    throw error;
+  });
+  const corners = found.foundCorners ?? photo.expectedCorners?.(small.original) ?? FULL_FRAME;
+  const filter = startingFilter(mode, photo.preferredFilter);
+  const page = { ...found, id, photoSize: small.original, corners, rotation: 0, filter } as const;
+  await store.change({ pages: withPage(store.state.getState(), page, photo.retakes) });
+  return page;
+}
