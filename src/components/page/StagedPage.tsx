@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SHADOW } from '@/constants/theme';
-import type { Size } from '@/domain/geometry';
+import type { Rect, Size } from '@/domain/geometry';
 import type { OpenDocument } from '@/services/documents/open-documents';
 import { wholePageWidthPx } from '@/services/rendering/tiles';
 import { areaInView } from './camera';
-import { asFractionsOf, type PageFrame } from './page-layout';
+import { partWithin, type PageFrame } from './page-layout';
 import { PageImage } from './PageImage';
 import { SharpTiles } from './SharpTiles';
 import type { CameraRig, Sight } from './use-camera';
@@ -18,6 +18,8 @@ const UNNOTICED_STRETCH = 1.05;
 export interface ShownPage extends Size {
   page: number;
   zoom: number;
+  /** The part that is in view, in fractions of the page. */
+  area: Rect;
 }
 
 export interface StagedPageProps {
@@ -46,15 +48,15 @@ export function StagedPage({ document, frame, rig, sight, overlay }: StagedPageP
   const view = areaInView(sight.latest, bounds.viewport);
   const isInView = top < view.y + view.height && top + height > view.y + 1;
   const isStretched = size.width * density > wholePageWidthPx(frame, width * density) * UNNOTICED_STRETCH;
-  const sharpArea = asFractionsOf(frame, areaInView(sight.settled, bounds.viewport));
+  const area = partWithin(frame, areaInView(sight.settled, bounds.viewport));
 
   return (
     <Animated.View style={[styles.layer, SHADOW.page, { width, height }, placement]}>
       <PageImage document={document} page={page} width={width} isOutOfView={!isInView} />
       {/* Laid out at full size and scaled back, so that the two scales cancel at rest and no frame shows a jump. */}
       <View style={[styles.layer, size, { transform: [{ scale: 1 / zoom }] }]}>
-        {isStretched && <SharpTiles document={document} page={page} width={size.width} area={sharpArea} />}
-        {overlay?.({ ...size, page, zoom })}
+        {isStretched && <SharpTiles document={document} page={page} width={size.width} area={area} />}
+        {overlay?.({ ...size, page, zoom, area })}
       </View>
     </Animated.View>
   );

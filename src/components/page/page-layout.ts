@@ -65,11 +65,9 @@ export function framesBetween(frames: PageFrame[], top: number, bottom: number):
   return frames.slice(frameIndexAt(frames, top), frameIndexAt(frames, bottom) + 1);
 }
 
-export function asFractionsOf(frame: Rect, area: Rect): Rect {
-  return {
-    x: (area.x - frame.x) / frame.width,
-    y: (area.y - frame.y) / frame.height,
-    width: area.width / frame.width,
-    height: area.height / frame.height,
-  };
+/** The part of `frame` that lies in `area`, in fractions of the frame. It has no size if they do not meet. */
+export function partWithin(frame: Rect, area: Rect): Rect {
+  const [x, right] = [area.x, area.x + area.width].map((edge) => clamp((edge - frame.x) / frame.width, 0, 1));
+  const [y, bottom] = [area.y, area.y + area.height].map((edge) => clamp((edge - frame.y) / frame.height, 0, 1));
+  return { x, y, width: right - x, height: bottom - y };
 }

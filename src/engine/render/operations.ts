@@ -1,2 +1,3 @@
 export { drawPageForScreen } from './screen';
 export { closeSession, openSession } from './sessions';
+export { warmUpDrawing } from './warm-up';

@@ -41,7 +41,7 @@ export function createPagePictures(engine: Pick<Engine, 'run'>): PagePictures {
 
   async function draw({ key, request }: Wish): Promise<void> {
     inFlight.add(key);
-    const picture = await engine.run('drawPageForScreen', request).catch(() => null);
+    const picture = await engine.run('drawPageForScreen', { ...request, allowsPng: true }).catch(() => null);
     const isStillOpen = inFlight.delete(key);
     if (isStillOpen && picture) cache.set(key, picture);
     const granted = [...wishes].filter((wish) => wish.key === key);

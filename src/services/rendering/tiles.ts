@@ -14,9 +14,8 @@ export function wholePageWidthPx(shape: Size, wantedPx: number): number {
 
 function spansOver(start: number, length: number, totalPx: number): { from: number; length: number }[] {
   const spans = [];
-  const end = Math.min(1, start + length) * totalPx;
-  if (start >= 1) return [];
-  for (let from = Math.floor((Math.max(0, start) * totalPx) / TILE_PX) * TILE_PX; from < end; from += TILE_PX) {
+  const end = length > 0 ? Math.min(1, start + length) * totalPx : 0;
+  for (let from = Math.floor((start * totalPx) / TILE_PX) * TILE_PX; from < end; from += TILE_PX) {
     spans.push({ from, length: Math.min(TILE_PX, totalPx - from) });
   }
   return spans;

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ShownPage } from '@/components/page/StagedPage';
 import { FIXED } from '@/constants/theme';
+import type { Size } from '@/domain/geometry';
 import type { Match } from '@/engine/text/search';
 
-interface MatchMarksProps extends ShownPage {
+interface MatchMarksProps extends Size {
+  page: number;
   /** Of the whole document. */
   matches: Match[];
   current?: Match;
@@ -24,7 +25,7 @@ export const MatchMarks = memo(function MatchMarks({
     ));
 });
 
-interface MarkProps extends Pick<ShownPage, 'width' | 'height'> {
+interface MarkProps extends Size {
   match: Match;
   isCurrent: boolean;
 }

@@ -50,7 +50,7 @@ export function PageColumn({
         frames={layout.frames}
         rig={rig}
         sight={sight}
-        overlay={(shown) => <MatchMarks {...shown} matches={matches} current={currentMatch} />}
+        overlay={({ area, zoom, ...shown }) => <MatchMarks {...shown} matches={matches} current={currentMatch} />}
       />
       {isLong && <ScrollThumb rig={rig} scrolled={sight.latest.y} />}
     </>

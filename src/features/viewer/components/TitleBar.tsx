@@ -5,13 +5,11 @@ import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
+import { JumpDialog } from '@/components/page/JumpDialog';
 import { Tappable } from '@/components/Tappable';
 import { TOUCH_TARGET } from '@/constants/theme';
-import type { DocumentRecord } from '@/domain/document';
 import { useRoutes } from '@/services/navigation';
-import { ActionSheet } from './ActionSheet';
 import { Bar } from './Bar';
-import { JumpDialog } from './JumpDialog';
 
 interface Reading {
   page: number;
@@ -21,7 +19,8 @@ interface Reading {
 }
 
 interface TitleBarProps {
-  record?: DocumentRecord;
+  name?: string;
+  onActions?(): void;
   /** Set once the document is open. */
   reading?: Reading;
 }
@@ -48,25 +47,23 @@ function PageButton({ page, pageCount, onJump }: Reading): ReactNode {
   );
 }
 
-export function TitleBar({ record, reading }: TitleBarProps): ReactNode {
+export function TitleBar({ name, onActions, reading }: TitleBarProps): ReactNode {
   const { t } = useTranslation('viewer');
   const routes = useRoutes();
-  const [hasSheet, setHasSheet] = useState(false);
   return (
     <Bar edge="top">
       <IconButton icon="x" label={t('close')} onPress={() => routes.goBack()} />
       {reading && <View style={styles.counterweight} />}
       <View style={[layout.centered, styles.middle]}>
-        {record && (
+        {name !== undefined && (
           <Label type="name" role="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-            {record.name}
+            {name}
           </Label>
         )}
         {reading && <PageButton {...reading} />}
       </View>
       {reading && <IconButton icon="search" label={t('find.label')} onPress={reading.onFind} />}
-      {record && <IconButton icon="more-vertical" label={t('actions')} onPress={() => setHasSheet(true)} />}
-      {record && hasSheet && <ActionSheet record={record} onClose={() => setHasSheet(false)} />}
+      {onActions && <IconButton icon="more-vertical" label={t('actions')} onPress={onActions} />}
     </Bar>
   );
 }
