@@ -1,13 +1,8 @@
-/** Android's share sheet answers before it has taken the user away. */
-const DEPARTURE_MS = 2000;
-
 let underWay = 0;
-let lastBegunAt = -Infinity;
 
-/** For a call that takes the user to a screen of the system, such as a picker. The app lock lets them back in. */
+/** For a call that waits while the user is on a screen of the system, such as a picker. The app lock lets them back. */
 export async function onErrand<T>(errand: () => Promise<T>): Promise<T> {
   underWay++;
-  lastBegunAt = Date.now();
   try {
     return await errand();
   } finally {
@@ -16,5 +11,5 @@ export async function onErrand<T>(errand: () => Promise<T>): Promise<T> {
 }
 
 export function isOnErrand(): boolean {
-  return underWay > 0 || Math.abs(Date.now() - lastBegunAt) < DEPARTURE_MS;
+  return underWay > 0;
 }

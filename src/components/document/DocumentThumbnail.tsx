@@ -16,7 +16,7 @@ interface DocumentThumbnailProps {
 
 /** The first page. An icon stands in until that is drawn, and for a document that needs a password. */
 export function DocumentThumbnail({ document, size }: DocumentThumbnailProps): ReactNode {
-  const { dangerWash, line } = usePalette();
+  const { dangerWash, line, mutedWash } = usePalette();
   const { uri, version, noteMissing } = useThumbnail(document);
   const shape = size ? { width: size, height: size } : styles.sheet;
   return (
@@ -28,9 +28,10 @@ export function DocumentThumbnail({ document, size }: DocumentThumbnailProps): R
           source={{ uri }}
           accessibilityLabel=""
           cachePolicy="memory"
-          contentPosition="top"
+          contentFit={size ? 'cover' : 'contain'}
+          contentPosition={size ? 'top' : 'center'}
           onError={noteMissing}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: mutedWash }]}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { crc32 } from '@exodus/bytes/crc.js';
+import { strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 import { ARCHIVE_NAMES, type FileDetails, type Manifest } from '@/domain/archive';
 import { AppError } from '@/domain/errors';
 import { joinBytes } from '../pdf/bytes';
@@ -7,7 +8,7 @@ import { joinBytes } from '../pdf/bytes';
 
 interface PackedFile {
   path: string;
-  bytes: Uint8Array;
+  bytes: Uint8Array<ArrayBuffer>;
   details: FileDetails;
 }
 
@@ -42,12 +43,12 @@ export async function startArchive(_: null): Promise<number> {
 export async function addToArchive(input: { archiveId: number; files: PackedFile[] }): Promise<Uint8Array> {
   const { zip, manifest, unsent } = archiveOf(input.archiveId);
   for (const { path, bytes, details } of input.files) {
-    // PDFs and PNGs are compressed already.
-    const entry = new ZipPassThrough(path);
     const changedAt = Date.parse(details.updatedAt ?? details.createdAt ?? '') || Date.now();
-    entry.mtime = Math.min(Math.max(changedAt, ZIP_ERA.from), ZIP_ERA.to);
+    const mtime = Math.min(Math.max(changedAt, ZIP_ERA.from), ZIP_ERA.to);
+    // PDFs and PNGs are compressed already.
+    const entry: ZipInputFile = { filename: path, mtime, compression: 0, size: bytes.length, crc: crc32(bytes) };
     zip.add(entry);
-    entry.push(bytes, true);
+    entry.ondata?.(null, bytes, true);
     manifest.files[path] = details;
   }
   return joinBytes(unsent.splice(0));

@@ -1,3 +1,4 @@
 import type { Feature } from '@/services/navigation';
+import { ExportAllScreen } from './screens/ExportAllScreen';
 
-export const transfer: Feature = { screens: {} };
+export const transfer: Feature = { screens: { exportAll: ExportAllScreen } };

@@ -24,6 +24,8 @@ interface Restoring {
   job: Job;
   location: string;
   tally: Tally;
+  /** Of the documents that this import has taken from its zips so far. */
+  restoredIds: Set<string>;
 }
 
 const ONE_COMMIT = { bytes: 8 * MEGABYTE, count: 50 };
@@ -32,10 +34,11 @@ const SIGNATURE_BYTES = 10 * MEGABYTE;
 async function withoutTwins(
   files: ArchivedFile[],
   claimTwin: ClaimTwin<unknown>,
-  tally: Tally,
+  { job, tally }: Restoring,
 ): Promise<ArchivedFile[]> {
   const fresh: ArchivedFile[] = [];
-  for (const file of files) {
+  for (const [index, file] of files.entries()) {
+    job.beginPart(index - fresh.length, files.length);
     if (await claimTwin(file.sizeBytes, async () => file.checksum)) tally.alreadyHere++;
     else fresh.push(file);
   }
@@ -67,17 +70,32 @@ async function unpackDocument({ job, location }: Restoring, file: ArchivedFile):
   }
 }
 
+/** Copies have the same bytes, and only their dates of creation tell which of them the library has. */
+async function missingDocuments(restoring: Restoring, files: ArchivedFile[]): Promise<ArchivedFile[]> {
+  const { runtime, job, restoredIds } = restoring;
+  const archivedDates = new Set(files.map(({ details }) => details.createdAt));
+  const stored = (await runtime.library.list({ order: 'date' })).filter(
+    ({ id, createdAt }) => !restoredIds.has(id) || archivedDates.has(createdAt),
+  );
+  const storedDates = new Set<string | undefined>(stored.map(({ createdAt }) => createdAt));
+  const rank = ({ details }: ArchivedFile): number => (storedDates.has(details.createdAt) ? 0 : 1);
+  const likeliestFirst = [...files].sort((a, b) => rank(a) - rank(b));
+  return withoutTwins(likeliestFirst, documentTwins(job, stored), restoring);
+}
+
 async function restoreDocuments(restoring: Restoring, files: ArchivedFile[]): Promise<void> {
-  const { runtime, job, tally } = restoring;
-  const claimTwin = await documentTwins(job, runtime.library);
-  const batches = inBatches(files, ONE_COMMIT);
-  for (const [index, batch] of batches.entries()) {
-    job.beginPart(index, batches.length);
-    const unpacking = (await withoutTwins(batch, claimTwin, tally)).map((file) =>
+  const { job, tally, restoredIds } = restoring;
+  const missing = await missingDocuments(restoring, files);
+  let doneCount = files.length - missing.length;
+  for (const batch of inBatches(missing, ONE_COMMIT)) {
+    job.beginPart(doneCount / batch.length, files.length / batch.length);
+    doneCount += batch.length;
+    const unpacking = batch.map((file) =>
       unpackDocument(restoring, file).catch((error: unknown) => refuse(tally, file, error)),
     );
     const outputs = (await Promise.all(unpacking)).flat();
-    if (outputs.length > 0) tally.documents += (await job.save(outputs)).length;
+    for (const { id } of await job.save(outputs)) restoredIds.add(id);
+    tally.documents += outputs.length;
     outputs.forEach(({ pdf }) => job.release(pdf.bytes));
   }
 }
@@ -95,16 +113,17 @@ async function restoreSignatures(restoring: Restoring, files: ArchivedFile[]): P
     location: pngPath,
     sizeBytes: (await runtime.files.size(pngPath)) ?? 0,
   }));
-  for (const file of await withoutTwins(files, twinsAmong(job, await Promise.all(stored)), tally)) {
+  for (const file of await withoutTwins(files, twinsAmong(job, await Promise.all(stored)), restoring)) {
     await restoreSignature(restoring, file).catch((error: unknown) => refuse(tally, file, error));
   }
 }
 
 /** Adds what the zip at `location` holds and the library lacks. It asks for no password, and replaces nothing. */
-export async function restoreArchive(runtime: Runtime, job: Job, location: string, tally: Tally): Promise<void> {
+export async function restoreArchive(restoring: Restoring): Promise<void> {
+  const { runtime, job, location } = restoring;
   // Reading the list of files takes the first hundredth of the bar.
   job.beginPart(0, 100);
   const { documents, signatures } = await readContents(runtime.files, job, location);
-  await restoreDocuments({ runtime, job, location, tally }, documents);
-  await restoreSignatures({ runtime, job, location, tally }, signatures);
+  await restoreDocuments(restoring, documents);
+  await restoreSignatures(restoring, signatures);
 }

@@ -1,7 +1,6 @@
 import type { DocumentRecord } from '@/domain/document';
 import { hasCode } from '@/domain/errors';
 import type { Job } from '../jobs/job';
-import type { Library } from '../library/library';
 
 export interface StoredFile {
   location: string;
@@ -45,10 +44,7 @@ export function twinsAmong<T extends StoredFile>(job: Job, stored: T[]): ClaimTw
   };
 }
 
-export async function documentTwins(job: Job, library: Library): Promise<ClaimTwin<DocumentRecord>> {
-  const documents = await library.list({ order: 'date' });
-  return twinsAmong(
-    job,
-    documents.map((document) => ({ ...document, location: document.filePath })),
-  );
+export function documentTwins(job: Job, documents: DocumentRecord[]): ClaimTwin<DocumentRecord> {
+  const stored = documents.map((document) => ({ ...document, location: document.filePath }));
+  return twinsAmong(job, stored);
 }

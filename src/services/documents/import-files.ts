@@ -45,9 +45,11 @@ export async function importFiles(runtime: Runtime, job: Job, { pdf, archive }: 
   archive.forEach(({ uri }) => job.removeAfterwards(uri));
   const { documents, refusals } = await importPdfs(partOf(job, 0, partCount), pdf);
   const tally: Tally = { documents: documents.length, signatures: 0, alreadyHere: 0, refusals };
+  const restoredIds = new Set<string>();
   for (const [index, { uri, name }] of archive.entries()) {
+    const part = partOf(job, partsForPdfs + index, partCount);
     try {
-      await restoreArchive(runtime, partOf(job, partsForPdfs + index, partCount), uri, tally);
+      await restoreArchive({ runtime, job: part, location: uri, tally, restoredIds });
     } catch (error) {
       refusals.push(refusalOf(name, error));
     }

@@ -24,7 +24,7 @@ async function takeCopy({ files }: Runtime, job: Job, { uri, isCopy }: IncomingF
 /** Imports a PDF that another app handed over. One that was opened this way before is found, not added again. */
 export async function receiveFile(runtime: Runtime, job: Job, file: IncomingFile): Promise<DocumentRecord> {
   const uri = await failingAs('fileMissing', () => takeCopy(runtime, job, file));
-  const claimTwin = await documentTwins(job, runtime.library);
+  const claimTwin = documentTwins(job, await runtime.library.list({ order: 'date' }));
   const twin = await claimTwin(await requireSize(runtime.files, uri), () => checksumAt(job, uri));
   if (twin) return twin;
   const { documents, refusals } = await importPdfs(job, [{ uri, name: file.name }]);

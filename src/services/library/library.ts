@@ -19,6 +19,11 @@ export interface Listing {
   offset?: number;
 }
 
+export interface LibraryTotals {
+  count: number;
+  sizeBytes: number;
+}
+
 /** The one writer of documents. */
 export interface Library {
   /** For the services that keep tables of their own beside the documents. */
@@ -26,6 +31,7 @@ export interface Library {
   list(listing: Listing): Promise<DocumentRecord[]>;
   /** Recently deleted, the latest first. */
   listTrashed(): Promise<DocumentRecord[]>;
+  totals(): Promise<LibraryTotals>;
   find(id: string): Promise<DocumentRecord | null>;
   commit(drafts: Draft[]): Promise<DocumentRecord[]>;
   rename(id: string, name: string): Promise<void>;
@@ -45,6 +51,7 @@ export interface Library {
 }
 
 const NO_LIMIT = -1;
+const TOTALS = 'SELECT count(*) AS count, total(sizeBytes) AS sizeBytes FROM documents WHERE deletedAt IS NULL';
 
 export async function openLibrary(files: FileStore, databaseFile: DatabaseFile): Promise<Library> {
   const database = await openDatabase(databaseFile);
@@ -70,6 +77,7 @@ export async function openLibrary(files: FileStore, databaseFile: DatabaseFile):
         [fold(nameHas.trim()), Number(favouritesOnly), limit, offset],
       ),
     listTrashed: () => selectRecords(database, 'WHERE deletedAt IS NOT NULL ORDER BY deletedAt DESC'),
+    totals: async () => (await database.all<LibraryTotals>(TOTALS))[0],
     find: (id) => findRecord(database, id),
     commit: (drafts) => change(() => commitDrafts(database, files, drafts)),
     rename: (id, name) => change(async () => updateRecord(database, id, { name: await freeName(database, name, id) })),

@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { DocumentOrder, DocumentRecord } from '@/domain/document';
 import { useRuntime } from '../runtime-context';
+import type { LibraryTotals } from './library';
 
 /** Every query whose key starts with this is refreshed when the library changes. */
 export const DOCUMENTS_KEY = 'documents';
@@ -37,6 +38,11 @@ export function useDocumentList(order: DocumentOrder, nameHas = '', favouritesOn
     loadMore: () => void fetchNextPage({ cancelRefetch: false }),
     reload: () => void refetch(),
   };
+}
+
+export function useLibraryTotals(): UseQueryResult<LibraryTotals> {
+  const { library } = useRuntime();
+  return useQuery({ queryKey: [DOCUMENTS_KEY, 'totals'], queryFn: library.totals });
 }
 
 export function useTrashedDocuments(): UseQueryResult<DocumentRecord[]> {
