@@ -1,6 +1,7 @@
 import type { Rect } from '@/domain/geometry';
 import { Canvas, dim, grey, mix, type Colour } from './canvas';
 import { anyColour, makeNoise, type Random } from './random';
+import { pickSurface, SURFACES } from './surfaces';
 
 interface Pen {
   canvas: Canvas;
@@ -39,6 +40,18 @@ const table: Block = (pen, area) => {
   }
 };
 
+const ruled: Block = (pen, { x, y, width, height }) => {
+  const [spacing, colour, filled] = [
+    pen.random.between(30, 55),
+    grey(pen.random.between(90, 200)),
+    pen.random.between(0.1, 0.7),
+  ];
+  for (let top = y; top + spacing <= y + height; top += spacing) {
+    text(pen, { x, y: top + 10, width: width * filled, height: pen.letterHeight + 1 });
+    pen.canvas.box(x, top + spacing, width, 2, colour);
+  }
+};
+
 const picture: Block = ({ canvas, random }, { x, y, width, height }) => {
   const [noise, dark, light] = [makeNoise(random), anyColour(random, 10, 60), anyColour(random, 130, 210)];
   canvas.around(
@@ -57,7 +70,7 @@ const blank: Block = () => {};
 function page(random: Random, width: number, height: number, letterHeight: number, blocks: Block[]) {
   const canvas = new Canvas(width, height);
   canvas.box(0, 0, width, height, anyColour(random, random.chance(0.1) ? 195 : 232, 244));
-  const pen = { canvas, random, letterHeight, ink: grey(random.between(15, 110)) };
+  const pen = { canvas, random, letterHeight, ink: grey(random.between(15, 160)) };
   const margin = width * random.between(0.05, 0.13);
   for (let y = margin; y < height - margin - 60;) {
     const area = {
@@ -77,7 +90,7 @@ function card(random: Random) {
   const [noise, ...tints] = [makeNoise(random), anyColour(random, 190, 245), anyColour(random, 190, 245)];
   canvas.fill((x, y) => dim(mix(tints[0], tints[1], 0.5 + noise(x / 300, y / 300)), 1 + 0.04 * noise(x / 14, y / 14)));
   const pen = { canvas, random, letterHeight: random.between(16, 26), ink: anyColour(random, 10, 80) };
-  if (random.chance(0.25)) {
+  if (random.chance(0.15)) {
     const magneticStripe = grey(random.between(20, 60));
     canvas.box(0, random.between(30, 55), 856, 120, magneticStripe);
     text(pen, { x: 40, y: 220, width: 776, height: 290 });
@@ -88,14 +101,25 @@ function card(random: Random) {
   text({ ...pen, letterHeight: 34 }, { x: 200, y: 30, width: 620, height: 40 });
   const isPortraitLeft = random.chance(0.7);
   picture(pen, { x: isPortraitLeft ? 35 : 590, y: 150, width: 230, height: 290 });
-  text(pen, { x: isPortraitLeft ? 300 : 40, y: 130, width: 510, height: 380 });
+  text(pen, { x: isPortraitLeft ? 300 : 40, y: 130, width: random.between(300, 510), height: 310 });
+  text(pen, { x: 35, y: random.between(450, 490), width: 790, height: 40 });
   return canvas;
 }
 
 /** Each draws a document flat, in its true proportions. */
 export const DOCUMENTS = {
   sheet: (random: Random) =>
-    page(random, 840, 1188, random.between(9, 14), [text, text, table, table, picture, blank, blank]),
+    page(
+      random,
+      840,
+      1188,
+      random.between(9, 14),
+      random.pick([
+        [text, text, table, picture],
+        [text, table, ruled, blank],
+        [ruled, blank, blank],
+      ]),
+    ),
   receipt: (random: Random) => page(random, 400, 1000, random.between(12, 20), [text, text, text, blank]),
   card,
 };
@@ -115,6 +139,18 @@ export function keyboard(random: Random) {
       canvas.box(x, y, 50, 50, key);
       text({ canvas, random, ink: legend, letterHeight: 12 }, { x: x + 10, y: y + 10, width: 22, height: 13 });
     }
+  }
+  return canvas;
+}
+
+/** A seat, a mat or a machine's lid: as large as a document, with a few panels or slots and no print. */
+export function furnishing(random: Random) {
+  const canvas = new Canvas(400, Math.round(random.between(220, 400)));
+  const paint = mix(grey(random.between(30, 230)), anyColour(random), random.pick([0.1, 0.7]));
+  canvas.fill(random.chance(0.5) ? pickSurface(canvas, random, SURFACES.busy) : () => paint);
+  for (let count = random.pick([0, 0, 3, 8]); count > 0; count--) {
+    const [x, y] = [random.between(0, 350), random.between(0, canvas.height)];
+    canvas.box(x, y, random.pick([4, 30, 150]), random.pick([4, 30, 150]), dim(paint, random.between(0.2, 1.1)));
   }
   return canvas;
 }

@@ -1,18 +1,19 @@
 import type { Canvas } from './canvas';
 import { anyColour, type Random } from './random';
 
-function blur({ data }: Canvas, stride: number) {
+/** A negative `amount` sharpens, and leaves the pale rim beside each edge that phones do. */
+function blur({ data }: Canvas, stride: number, amount: number) {
   const sharp = data.slice();
   for (let i = stride; i < data.length - stride; i++)
-    data[i] = (sharp[i - stride] + 2 * sharp[i] + sharp[i + stride] + 2) >> 2;
+    data[i] = sharp[i] + amount * (sharp[i - stride] - 2 * sharp[i] + sharp[i + stride]);
 }
 
 /** What a camera adds: soft focus, uneven and tinted light, and noise. Poor light adds more of each. */
 export function expose(photo: Canvas, random: Random, isPoorLight: boolean) {
   const { data, width, height } = photo;
-  for (let passes = isPoorLight ? random.pick([1, 1, 2, 4]) : 1; passes > 0; passes--) {
-    blur(photo, 4);
-    blur(photo, 4 * width);
+  for (const amount of isPoorLight ? random.pick([[0.15], [0.25], [0.25, -0.7], [0.33, 0.33]]) : [0.25]) {
+    blur(photo, 4, amount);
+    blur(photo, 4 * width, amount);
   }
   const flaw = isPoorLight ? random.between(0.05, 0.3) : 0.04;
   const light = anyColour(random, 1 - flaw, 1 - flaw / 3);

@@ -1,6 +1,8 @@
-import { clamp, type Point } from '@/domain/geometry';
+import type { Point } from '@/domain/geometry';
 
 export type Colour = number[];
+
+const upTo = (limit: number, value: number) => (value < 0 ? 0 : value > limit ? limit : value);
 
 export const grey = (level: number): Colour => [level, level, level];
 
@@ -13,7 +15,7 @@ export const mix = (a: Colour, b: Colour, share: number): Colour => [
 export const dim = (colour: Colour, gain: number): Colour => [colour[0] * gain, colour[1] * gain, colour[2] * gain];
 
 /** How much of a pixel a shape covers, from the pixel's depth inside it. */
-export const coverage = (depth: number, softness = 1) => clamp(0.5 + depth / softness, 0, 1);
+export const coverage = (depth: number, softness = 1) => upTo(1, 0.5 + depth / softness);
 
 export class Canvas {
   readonly data: Uint8ClampedArray<ArrayBuffer>;
@@ -29,7 +31,7 @@ export class Canvas {
   }
 
   colourAt(x: number, y: number): Colour {
-    const i = 4 * (clamp(Math.floor(y), 0, this.height - 1) * this.width + clamp(Math.floor(x), 0, this.width - 1));
+    const i = 4 * (upTo(this.height - 1, Math.floor(y)) * this.width + upTo(this.width - 1, Math.floor(x)));
     return [this.data[i], this.data[i + 1], this.data[i + 2]];
   }
 
@@ -41,7 +43,7 @@ export class Canvas {
   /** Visits the pixels of the box around `points`. */
   around(points: Point[], margin: number, visit: (x: number, y: number) => void) {
     const range = (values: number[], size: number) =>
-      [Math.min(...values) - margin, Math.max(...values) + margin].map((end) => clamp(Math.round(end), 0, size));
+      [Math.min(...values) - margin, Math.max(...values) + margin].map((end) => upTo(size, Math.round(end)));
     const [left, right] = range(
       points.map(({ x }) => x),
       this.width,

@@ -1,3 +1,4 @@
+// Browser tests use these scenes too, and Playwright can take only types from src/.
 import type { Point, Quad, Size } from '@/domain/geometry';
 import type { Pixels } from '@/engine/types';
 import { DOCUMENTS } from './artwork';
@@ -7,8 +8,6 @@ import { cornersOf, lay, type Pose } from './placing';
 import { addCables, addClutter, addFingers, addFurniture, addKeyboard, addPapers, addShadow } from './props';
 import { makeRandom, type Random } from './random';
 import { pickSurface, SURFACES } from './surfaces';
-
-export { overlap } from './overlap';
 
 export const HAZARDS = [
   'clutter',
@@ -31,6 +30,7 @@ export interface SceneOptions extends Partial<Size> {
   hazards?: Hazard[];
 }
 
+const NEED_PAPER: Hazard[] = ['papers', 'fingers', 'cornerOut', 'curl'];
 const CARD_CORNER_RADIUS = 32;
 
 const toPixels = ({ data, width, height }: Canvas): Pixels => ({ data, width, height });
@@ -82,22 +82,23 @@ export function makeScene(seed: number, options: SceneOptions = {}): { pixels: P
   };
 }
 
-/** Any document, with one hazard for certain and each other by chance: about three in all. */
+/** Any document, with one hazard for certain and each other by chance: two or three in all. */
 export function hardOptions(seed: number): SceneOptions {
   const random = makeRandom(~seed);
   const [width, height] = random.pick([
-    [720, 960],
-    [540, 960],
-    [960, 540],
+    [540, 720],
+    [540, 720],
+    [450, 800],
+    [800, 450],
   ]);
-  const hazards = HAZARDS.filter((_, i) => i === seed % HAZARDS.length || random.chance(0.2));
+  const hazards = HAZARDS.filter((_, i) => i === seed % HAZARDS.length || random.chance(0.15));
   return { width, height, hazards, document: random.pick(['sheet', 'sheet', 'card', 'card', 'receipt'] as const) };
 }
 
-/** The same desk with no document on it, nor any other paper. */
+/** The same desk with no document on it. Furniture takes the place of the hazards that need paper. */
 export function makeEmptyScene(seed: number, options: SceneOptions = {}): Pixels {
   const random = makeRandom(seed);
-  const hazards = options.hazards?.filter((hazard) => hazard !== 'papers');
+  const hazards = options.hazards?.map((hazard) => (NEED_PAPER.includes(hazard) ? 'furniture' : hazard));
   return shoot(setDesk(random, { ...options, hazards }), random, hazards);
 }
 

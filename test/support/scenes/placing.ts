@@ -1,5 +1,4 @@
 import type { Point, Quad, Size } from '@/domain/geometry';
-import { FULL_FRAME } from '@/domain/scan';
 import { coverage, grey, mix, type Canvas } from './canvas';
 import type { Random } from './random';
 
@@ -40,7 +39,8 @@ function project(photo: Size, { centre, scale, turn, pitch, yaw }: Pose) {
 
 export function cornersOf(photo: Size, artwork: Size, pose: Pose) {
   const { toPhoto } = project(photo, pose);
-  return FULL_FRAME.map(({ x, y }) => toPhoto((x - 0.5) * artwork.width, (y - 0.5) * artwork.height)) as Quad;
+  const [x, y] = [artwork.width / 2, artwork.height / 2];
+  return [toPhoto(-x, -y), toPhoto(x, -y), toPhoto(x, y), toPhoto(-x, y)] as Quad;
 }
 
 /** Lays artwork in the photo, over its own shadow. `curl` bows the sides and leaves the corners in place. */

@@ -1,5 +1,5 @@
 import type { Point, Quad } from '@/domain/geometry';
-import { DOCUMENTS, keyboard, slab } from './artwork';
+import { DOCUMENTS, furnishing, keyboard, slab } from './artwork';
 import { coverage, dim, grey, mix, type Canvas } from './canvas';
 import { lay } from './placing';
 import { anyColour, type Random } from './random';
@@ -16,12 +16,12 @@ const step = ({ x, y }: Point, angle: number, length: number) => ({
   y: y + length * Math.sin(angle),
 });
 
-function drop(photo: Canvas, random: Random, artwork: Canvas, centre: Point, width: number) {
+function drop(photo: Canvas, random: Random, artwork: Canvas, centre: Point, width: number, shape = {}) {
   const scale = (width * photo.unit) / artwork.width;
-  lay(photo, random, artwork, { centre, scale, turn: anyAngle(random), pitch: 0, yaw: 0 });
+  lay(photo, random, artwork, { centre, scale, turn: anyAngle(random), pitch: 0, yaw: 0 }, shape);
 }
 
-/** The desk ends on up to three sides, and the floor shows beyond it. */
+/** The desk ends on up to three sides, and the floor shows beyond it. Something large may lie on it. */
 export function addFurniture(photo: Canvas, random: Random) {
   const floor = pickSurface(photo, random, SURFACES.busy);
   const turn = random.pick([0, 1, 2, 3]) * (Math.PI / 2) + random.between(-0.4, 0.4);
@@ -33,6 +33,16 @@ export function addFurniture(photo: Canvas, random: Random) {
       return beyond < -1 ? photo.colourAt(x, y) : mix(photo.colourAt(x, y), dim(floor(x, y), 0.6), coverage(beyond, 2));
     });
   }
+  const shape = { radius: random.pick([0, 15, 60]), curl: random.pick([0, 0.04]) };
+  if (random.chance(0.6))
+    drop(
+      photo,
+      random,
+      furnishing(random),
+      step(middleOf(photo), anyAngle(random), random.between(0, 0.4) * photo.unit),
+      random.between(0.5, 1.1),
+      shape,
+    );
 }
 
 export function addKeyboard(photo: Canvas, random: Random) {

@@ -6,15 +6,24 @@ type Surface = (random: Random) => (u: number, v: number) => Colour;
 
 const isSeam = (position: number, spacing: number) => (position + 10) % spacing < 0.006;
 
-const wood: Surface = (random) => {
-  const noise = makeNoise(random);
-  const colour = mix([75, 45, 25], [190, 140, 90], random.between());
-  const grain = random.between(0.04, 0.2);
-  return (u, v) => dim(colour, 1 + grain * (noise(2 * u, 30 * v + noise(3 * u, 3 * v)) + noise(6 * u, 130 * v)));
-};
+const woodBetween =
+  (dark: Colour, light: Colour): Surface =>
+  (random) => {
+    const noise = makeNoise(random);
+    const colour = mix(dark, light, random.between());
+    const grain = random.between(0.04, 0.2);
+    return (u, v) => dim(colour, 1 + grain * (noise(2 * u, 30 * v + noise(3 * u, 3 * v)) + noise(6 * u, 130 * v)));
+  };
+
+const darkWood = woodBetween([75, 45, 25], [190, 140, 90]);
+const paleWood = woodBetween([190, 155, 115], [215, 200, 185]);
 
 const planks: Surface = (random) => {
-  const [timber, noise, spacing] = [wood(random), makeNoise(random), random.between(0.15, 0.4)];
+  const [timber, noise, spacing] = [
+    random.pick([darkWood, paleWood])(random),
+    makeNoise(random),
+    random.between(0.15, 0.4),
+  ];
   return (u, v) => {
     const row = Math.floor((v + 10) / spacing);
     const along = u + noise(row, 0);
@@ -36,6 +45,12 @@ const tiles: Surface = (random) => {
   return (u, v) => dim(colour, isSeam(u, spacing) || isSeam(v, spacing) ? seam : 1 + 0.05 * noise(25 * u, 25 * v));
 };
 
+const stone: Surface = (random) => {
+  const [noise, speckle, size] = [makeNoise(random), random.between(0.1, 0.55) ** 2, random.between(50, 170)];
+  const colour = mix(grey(random.between(110, 205)), anyColour(random), 0.12);
+  return (u, v) => dim(colour, 1 + speckle * noise(size * u, size * v) + 0.05 * noise(9 * u, 9 * v));
+};
+
 const offWhite = (random: Random) => dim(anyColour(random, 222, 238), random.between(0.9, 1.02));
 
 const whiteDesk: Surface = (random) => {
@@ -50,8 +65,8 @@ const creasedSheet: Surface = (random) => {
 };
 
 export const SURFACES = {
-  plain: [wood, cloth],
-  busy: [wood, planks, cloth, tiles],
+  plain: [darkWood],
+  busy: [darkWood, paleWood, planks, cloth, tiles, stone],
   white: [whiteDesk, creasedSheet],
 };
 
