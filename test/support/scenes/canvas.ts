@@ -71,7 +71,7 @@ export class Canvas {
   rod(from: Point, to: Point, radius: number, colour: Colour) {
     const [dx, dy] = [to.x - from.x, to.y - from.y];
     this.around([from, to], radius + 1, (x, y) => {
-      const along = clamp(((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy), 0, 1);
+      const along = upTo(1, ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy));
       const distance = Math.sqrt((x - from.x - along * dx) ** 2 + (y - from.y - along * dy) ** 2);
       if (distance < radius + 1)
         this.blend(x, y, dim(colour, 1 - 0.3 * (distance / radius) ** 2), coverage(radius - distance));
