@@ -7,7 +7,7 @@ const ABBREVIATIONS: Record<Language, string> = {
   de: 'bzw usw vgl ggf evtl inkl exkl zzgl bspw sog hr fr hrsg str dipl ing geb gem abt bzgl mio mrd jh mwst',
   fr: 'mme mlle mgr ste av bd env apr éd',
   it: 'sig sigg dott avv geom arch rag ecc egr gent spett cfr',
-  es: 'sra srta sres dra ud uds dña lic avda ej aprox dto cía',
+  es: 'sra srta sres dra ud uds dña lic avda ej aprox dto cía ee',
   pt: 'exmo exma eng profa ltda sto obs',
   ru: 'гг др пр ул см напр тыс млн млрд руб коп проф акад доц тов обл кв корп просп изд',
 };
@@ -25,11 +25,16 @@ const INITIALS = /^(?:\p{L}{1,2}\.-?)*\p{L}$/u;
 const GERMAN_MONTH = /^(?:Jan|Feb|Mär|Apr|Mai|Jun|Jul|Aug|Sep|Okt|Nov|Dez|Jahrh)/;
 const WITH_DOTTED_ORDINALS = ['de', 'tr'];
 
+function isOrdinal(before: string, after: string, language: string | null): boolean {
+  const isReference = /(?:\p{L}\.|§) ?\d+\.$/u.test(before.slice(-8));
+  return GERMAN_MONTH.test(after) || (WITH_DOTTED_ORDINALS.includes(language ?? '') && !isReference);
+}
+
 /** Whether the full stop that `before` ends in belongs to its last word, and not to the sentence. */
 export function endsInAbbreviation(before: string, after: string, language: string | null): boolean {
   const word = /([\p{L}\d][\p{L}\d.'’°/-]*)\.$/u.exec(before.slice(-24))?.[1];
   if (!word) return false;
-  if (/^\d{1,2}$/.test(word)) return WITH_DOTTED_ORDINALS.includes(language ?? '') || GERMAN_MONTH.test(after);
+  if (/^\d{1,2}$/.test(word)) return isOrdinal(before, after, language);
   const last = word.toLowerCase().replace(/.*[-.'’]/, '');
   const isShortened = KNOWN.has(last) && (word.length > 4 || word !== word.toUpperCase() || /^\p{Lu}{2}/u.test(after));
   return INITIALS.test(word) || isShortened || (BEFORE_NUMBERS.has(last) && /^[([]?(?:\d|[IVX]+\b)/.test(after));

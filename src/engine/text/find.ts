@@ -7,23 +7,44 @@ import { groupBy } from './lists';
 import { inReadingOrder } from './reading-order';
 import { runsByDirection, spaceBetween, toRuns, type Run } from './runs';
 
+/** A page's characters in some order, and each one's text with the gap before it. */
+interface Sequence {
+  characters: Character[];
+  parts: string[];
+}
+
+interface SearchablePage extends Omit<PageCharacters, 'characters'> {
+  asRead: Sequence;
+  asDrawn: Sequence;
+}
+
 /** Every line of a page. Watermarks are ordered apart from the rest, since they lie across its columns. */
 export function allLines(characters: Character[]): Run[][] {
   const layers = groupBy(characters, ({ style }) => style.isArtifact || style.isDiagonal);
   return layers.flatMap(runsByDirection).flatMap(inReadingOrder).flat();
 }
 
-function asRead(characters: Character[]): Character[] {
-  return allLines(characters).flatMap((line) =>
-    line.flatMap((run, index): Character[] => {
-      const [first, ...rest] = run.characters;
-      return [{ ...first, gapBefore: index === 0 ? '\n' : spaceBetween(line[index - 1], run) }, ...rest];
-    }),
-  );
+function toSequence(lines: Run[][]): Sequence {
+  const sequence: Sequence = { characters: [], parts: [] };
+  for (const line of lines) {
+    line.forEach((run, index) => {
+      const gap = index === 0 ? '\n' : spaceBetween(line[index - 1], run);
+      for (const character of run.characters) {
+        sequence.characters.push(character);
+        sequence.parts.push((character === run.characters[0] ? gap : character.gapBefore) + character.text);
+      }
+    });
+  }
+  return sequence;
 }
 
-function matchesIn(characters: Character[], phrase: string): Character[][] {
-  const parts = characters.map(({ gapBefore, text }) => gapBefore + text);
+/** The order of reading is a guess, so the order of drawing is searched as well. */
+export function toSearchablePage({ characters, ...frame }: PageCharacters): SearchablePage {
+  const asDrawn = { characters, parts: characters.map(({ gapBefore, text }) => gapBefore + text) };
+  return { ...frame, asDrawn, asRead: toSequence(allLines(characters)) };
+}
+
+function matchesIn({ characters, parts }: Sequence, phrase: string): Character[][] {
   const ranges = findRanges(parts.join(''), phrase);
   if (ranges.length === 0) return [];
   const owners: number[] = [];
@@ -33,7 +54,7 @@ function matchesIn(characters: Character[], phrase: string): Character[][] {
   return ranges.map(({ start, end }) => characters.slice(owners[start], owners[end - 1] + 1));
 }
 
-function toDisplayedRect(box: Box, { cropBox, rotation }: PageCharacters): Rect {
+function toDisplayedRect(box: Box, { cropBox, rotation }: SearchablePage): Rect {
   const page = turnBox(cropBox, rotation);
   const { left, top, right, bottom } = turnBox(box, rotation);
   const across = (x: number): number => clamp((x - page.left) / (page.right - page.left), 0, 1);
@@ -41,11 +62,10 @@ function toDisplayedRect(box: Box, { cropBox, rotation }: PageCharacters): Rect 
   return { x: across(left), y: down(top), width: across(right) - across(left), height: down(bottom) - down(top) };
 }
 
-export function findInCharacters(page: PageCharacters, phrase: string): Rect[][] {
-  const matches = matchesIn(asRead(page.characters), phrase);
-  // The order of reading is a guess, so the order of drawing is searched as well.
-  const found = new Set(matches.flat().map(({ index }) => index));
-  const others = matchesIn(page.characters, phrase).filter((match) => match.some(({ index }) => !found.has(index)));
+export function findMatches(page: SearchablePage, phrase: string): Rect[][] {
+  const matches = matchesIn(page.asRead, phrase);
+  const found = new Set(matches.flat());
+  const others = matchesIn(page.asDrawn, phrase).filter((match) => match.some((character) => !found.has(character)));
   return [...matches, ...others].map((match) =>
     toRuns(match).map(({ characters }) => toDisplayedRect(boxAround(characters), page)),
   );
@@ -56,5 +76,5 @@ export function findInCharacters(page: PageCharacters, phrase: string): Rect[][]
  * A match that is cropped out of sight is listed too, and its rects have no area.
  */
 export function findInPage(document: PdfiumDocument, page: number, phrase: string): Rect[][] {
-  return findInCharacters(readCharacters(document, page), phrase);
+  return findMatches(toSearchablePage(readCharacters(document, page)), phrase);
 }

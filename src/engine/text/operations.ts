@@ -1,3 +1,3 @@
 export { nameLanguages } from './language';
-export { drawPageForRecognition, readLanguage, readSentences, splitIntoSentences } from './script';
+export { readLanguage, readSentences, splitIntoSentences } from './script';
 export { findInPages, indexPages } from './search';

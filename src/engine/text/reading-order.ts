@@ -13,6 +13,7 @@ interface Piece {
 }
 
 const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const FIGURE = /^[^\p{L}\d]*\d\P{L}*$/u;
 const MAX_DEPTH = 12;
 /** In ems. */
 const MAX_PITCH_IN_CELL = 1.6;
@@ -34,11 +35,16 @@ function isRightUnder(upper: Piece, lower: Piece): boolean {
 
 /** Position alone cannot tell a table cell's second line from the next row. That it is drawn next does. */
 function toCells(pieces: Piece[]): Piece[][] {
+  // Rows that each have a figure of their own are rows, however they are drawn.
+  const withFigures = new Set(
+    pieces.filter(({ runs }) => runs.every(({ text }) => FIGURE.test(text))).map(({ row }) => row),
+  );
+  const areRows = (upper: Piece, lower: Piece): boolean => withFigures.has(upper.row) && withFigures.has(lower.row);
   const cells: Piece[][] = [];
   const awaiting = new Map<number, Piece[]>();
   for (const piece of pieces) {
     let cell = awaiting.get(firstDrawn(piece));
-    if (cell && isRightUnder(lastOf(cell), piece)) cell.push(piece);
+    if (cell && isRightUnder(lastOf(cell), piece) && !areRows(lastOf(cell), piece)) cell.push(piece);
     else cells.push((cell = [piece]));
     awaiting.set(lastDrawn(piece) + 1, cell);
   }

@@ -1,9 +1,5 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import { fitWithin } from '@/domain/geometry';
-import { encodeJpeg } from '../images/codecs';
 import type { PdfiumDocument } from '../pdfium/document';
-import { drawPage } from '../render/draw-page';
-import { displayedPageSize, documentOf } from '../render/sessions';
+import { documentOf, recoveryOf } from '../render/sessions';
 import { guessLanguage, statedLanguage } from './language';
 import { paragraphsOfPage } from './page-text';
 import { BULLET, findRunOn } from './paragraphs';
@@ -26,8 +22,6 @@ interface PageInput {
   sessionId: number;
   page: number;
 }
-
-const RECOGNITION_BOUNDS = { width: 2000, height: 2000 };
 
 function toSentences(paragraphs: string[], language: string | null): Sentence[] {
   return paragraphs.flatMap((paragraph) =>
@@ -64,22 +58,16 @@ export function sentencesOfPage(document: PdfiumDocument, page: number): Sentenc
 }
 
 export async function readSentences({ sessionId, page }: PageInput): Promise<PageScript> {
+  await recoveryOf(sessionId);
   const document = documentOf(sessionId);
   return { sentences: sentencesOfPage(document, page), hasText: paragraphsOfPage(document, page).length > 0 };
 }
 
 /** The language that the document states or, failing that, the one that its words from `page` on suggest. */
 export async function readLanguage({ sessionId, page }: PageInput): Promise<string | null> {
+  await recoveryOf(sessionId);
   const document = documentOf(sessionId);
   return statedLanguage(document) ?? guessLanguage(`${wordsOf(document, page)} ${wordsOf(document, page + 1)}`);
-}
-
-/** A JPEG data URI. */
-export async function drawPageForRecognition({ sessionId, page }: PageInput): Promise<string> {
-  const document = documentOf(sessionId);
-  const { width } = fitWithin(displayedPageSize(document, page), RECOGNITION_BOUNDS);
-  const jpeg = await encodeJpeg(drawPage(document, page, width), { quality: 80, progressive: false });
-  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
 }
 
 /** For recognized text, in which a blank line parts the paragraphs. */

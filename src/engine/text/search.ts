@@ -1,8 +1,9 @@
 import type { Rect } from '@/domain/geometry';
-import { joinKeys, wordsKey } from '@/domain/phrase';
-import { documentOf } from '../render/sessions';
-import { readCharactersIfSound, type PageCharacters } from './characters';
-import { allLines, findInCharacters } from './find';
+import { joinKeys, searchKey, wordsKey } from '@/domain/phrase';
+import type { PdfiumDocument } from '../pdfium/document';
+import { documentOf, recoveryOf } from '../render/sessions';
+import { readCharactersIfSound } from './characters';
+import { allLines, findMatches, toSearchablePage } from './find';
 import { textOfRow } from './runs';
 import { BROKEN_WORD, joinAccents } from './spelling';
 
@@ -37,28 +38,47 @@ export interface IndexedPages extends Pick<FoundInPages, 'nextPage'> {
 const FIND_MILLISECONDS = 20;
 const INDEX_MILLISECONDS = 150;
 
+/** By page, so that the next search reads only the pages that it will match. They go when their document does. */
+const searchedKeys = new WeakMap<PdfiumDocument, Map<number, string>>();
+
 /** Visits pages until the time is up, and gives the page to go on from. */
-function visitPages(
+async function visitPages(
   { sessionId, fromPage }: PagesInput,
   milliseconds: number,
-  visit: (page: number, content: PageCharacters | null) => void,
-): number | null {
+  visit: (document: PdfiumDocument, page: number) => void,
+): Promise<number | null> {
+  await recoveryOf(sessionId);
   const document = documentOf(sessionId);
   const deadline = performance.now() + milliseconds;
   for (let page = fromPage; page <= document.pageCount; page++) {
     if (page > fromPage && performance.now() > deadline) return page;
-    visit(page, readCharactersIfSound(document, page));
+    visit(document, page);
   }
   return null;
+}
+
+/** Null for a page without text. */
+function findOnPage(document: PdfiumDocument, page: number, phrase: string): Rect[][] | null {
+  const keys = searchedKeys.get(document) ?? new Map<number, string>();
+  if (keys.get(page)?.includes(searchKey(phrase)) === false) return [];
+  const content = readCharactersIfSound(document, page);
+  if (!content) return null;
+  const searchable = toSearchablePage(content);
+  const matches = findMatches(searchable, phrase);
+  if (content.characters.every(({ style }) => style.isArtifact)) return matches.length > 0 ? matches : null;
+  const key = [searchable.asRead, searchable.asDrawn].map(({ parts }) => searchKey(parts.join(''))).join(' ');
+  searchedKeys.set(document, keys.set(page, key));
+  return matches;
 }
 
 /** Searches only a few pages, since the worker that it runs on also draws them. */
 export async function findInPages({ phrase, ...input }: PagesInput & { phrase: string }): Promise<FoundInPages> {
   const matches: Match[] = [];
   const pagesWithoutText: number[] = [];
-  const nextPage = visitPages(input, FIND_MILLISECONDS, (page, content) => {
-    if (!content?.characters.some(({ style }) => !style.isArtifact)) pagesWithoutText.push(page);
-    for (const match of content ? findInCharacters(content, phrase) : []) {
+  const nextPage = await visitPages(input, FIND_MILLISECONDS, (document, page) => {
+    const found = findOnPage(document, page, phrase);
+    if (!found) pagesWithoutText.push(page);
+    for (const match of found ?? []) {
       const rects = match.filter(({ width, height }) => width > 0 && height > 0);
       if (rects.length > 0) matches.push({ page, rects });
     }
@@ -82,8 +102,8 @@ function toIndexedPage(page: number, texts: string[]): IndexedPage {
 /** The next few pages, as the library's index stores them. */
 export async function indexPages(input: PagesInput): Promise<IndexedPages> {
   const pages: IndexedPage[] = [];
-  const nextPage = visitPages(input, INDEX_MILLISECONDS, (page, content) => {
-    const lines = allLines(joinAccents(content?.characters ?? []));
+  const nextPage = await visitPages(input, INDEX_MILLISECONDS, (document, page) => {
+    const lines = allLines(joinAccents(readCharactersIfSound(document, page)?.characters ?? []));
     if (lines.length > 0) pages.push(toIndexedPage(page, lines.map(textOfRow)));
   });
   return { pages, nextPage };

@@ -1,6 +1,5 @@
 import { once } from '@/domain/once';
 import { endsInAbbreviation } from './abbreviations';
-import { splitWhere } from './lists';
 
 /** Android refuses an utterance of over 4,000 characters, and a pause goes back to an utterance's start. */
 export const MAX_SENTENCE_LENGTH = 1000;
@@ -27,13 +26,19 @@ function capLength(sentence: string): string[] {
   return [...parts, rest];
 }
 
+function goesOn(sentence: string, next: string, language: string | null): boolean {
+  return (
+    /^\p{Ll}/u.test(next) || ONLY_NUMBERING.test(sentence) || endsInAbbreviation(sentence.trimEnd(), next, language)
+  );
+}
+
 export function splitSentences(paragraph: string, language: string | null): string[] {
-  const segments = Array.from(segmenter().segment(paragraph), ({ segment }) => segment);
-  const isEnd = (before: string, after: string): boolean =>
-    !/^[\p{Ll}»]/u.test(after) &&
-    !ONLY_NUMBERING.test(before) &&
-    !endsInAbbreviation(before.trimEnd(), after, language);
-  return splitWhere(segments, isEnd)
-    .flatMap((parts) => capLength(parts.join('')))
-    .map((sentence) => sentence.trim());
+  const sentences: string[] = [];
+  for (const { segment } of segmenter().segment(paragraph)) {
+    // French sets a space before its closing quote.
+    const closing = /^»\s+|^»$/.exec(segment)?.[0] ?? '';
+    const [before, next] = [(sentences.pop() ?? '') + closing, segment.slice(closing.length)];
+    sentences.push(...(goesOn(before, next, language) ? [before + next] : [before, next].filter(Boolean)));
+  }
+  return sentences.flatMap(capLength).map((sentence) => sentence.trim());
 }

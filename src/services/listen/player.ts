@@ -30,6 +30,7 @@ const SETTLE_MILLISECONDS = 300;
 
 export class Player {
   readonly state: StoreApi<PlayerState>;
+  readonly pageCount: number;
   private readonly speech: Speech;
   private readonly script: Script;
   private delivery: Delivery = { voice: undefined, rate: 1 };
@@ -40,6 +41,7 @@ export class Player {
   constructor(speech: Speech, script: Script, start: Place) {
     this.speech = speech;
     this.script = script;
+    this.pageCount = script.pageCount;
     this.state = createStore<PlayerState>(() => ({
       ...start,
       content: null,
@@ -70,8 +72,12 @@ export class Player {
   }
 
   /** `position` counts pages from 0: 2.5 is half way through the third. */
+  pageAt(position: number): number {
+    return clamp(Math.floor(position) + 1, 1, this.pageCount);
+  }
+
   seek(position: number): void {
-    const page = clamp(Math.floor(position) + 1, 1, this.script.pageCount);
+    const page = this.pageAt(position);
     this.begin(this.isPlaying, async (signal) => {
       await this.show({ page, sentence: 0 }, signal);
       const count = this.state.getState().content?.sentences.length ?? 0;
@@ -128,7 +134,7 @@ export class Player {
 
   private async show(place: Place, signal: AbortSignal): Promise<void> {
     throwIfCancelled(signal);
-    const page = clamp(place.page, 1, this.script.pageCount);
+    const page = clamp(place.page, 1, this.pageCount);
     if (page !== this.state.getState().page) this.state.setState({ page, sentence: place.sentence, content: null });
     const content = await this.script.page(page);
     throwIfCancelled(signal);
@@ -140,13 +146,13 @@ export class Player {
       throwIfCancelled(signal);
       const { page, sentence, content } = this.state.getState();
       const sentences = content?.sentences ?? [];
-      if (page < this.script.pageCount) this.script.page(page + 1).catch(ignore);
+      if (page < this.pageCount) this.script.page(page + 1).catch(ignore);
       const end = sentences.length > 0 ? await this.speak(sentences[sentence].text, signal) : 'done';
       if (end !== 'done') return end === 'failed' ? 'speechFailed' : 'paused';
 
       const endsPage = sentence + 1 >= sentences.length;
       const sleeps = this.takeSleep(endsPage && sentences.length > 0);
-      if (endsPage && page === this.script.pageCount) return 'finished';
+      if (endsPage && page === this.pageCount) return 'finished';
       await this.show(endsPage ? { page: page + 1, sentence: 0 } : { page, sentence: sentence + 1 }, signal);
       if (sleeps) return 'paused';
     }

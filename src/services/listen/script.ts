@@ -1,3 +1,4 @@
+import { POINTS_PER_INCH } from '@/domain/geometry';
 import type { PageScript } from '@/engine/text/script';
 import type { OpenDocument } from '../documents/open-documents';
 import type { Runtime } from '../runtime';
@@ -17,16 +18,24 @@ export interface Script {
 }
 
 const PAGES_KEPT = 12;
+/** Along a page's longer side. */
+const RECOGNITION_PIXELS = 2000;
 const RECOGNITION_MILLISECONDS = 30_000;
 
 export function openScript({ engine, textRecognizer }: Runtime, { sessionId, pageSizes }: OpenDocument): Script {
   const pages = new Map<number, Promise<PageScript>>();
 
+  async function pictureOf(page: number): Promise<string> {
+    const { width, height } = pageSizes[page - 1];
+    const dpi = (RECOGNITION_PIXELS / Math.max(width, height)) * POINTS_PER_INCH;
+    const { bytes } = await engine.run('pageToImage', { sessionId, page, format: 'jpg', dpi });
+    return `data:image/jpeg;base64,${await engine.downloadBase64(bytes).finally(() => engine.release(bytes))}`;
+  }
+
   async function load(page: number): Promise<PageScript> {
     const script = await engine.run('readSentences', { sessionId, page });
     if (script.hasText || !textRecognizer) return script;
-    const picture = await engine.run('drawPageForRecognition', { sessionId, page });
-    const text = await withinTime(RECOGNITION_MILLISECONDS, textRecognizer.recognize(picture));
+    const text = await withinTime(RECOGNITION_MILLISECONDS, textRecognizer.recognize(await pictureOf(page)));
     const sentences = await engine.run('splitIntoSentences', { text });
     return { sentences, hasText: sentences.length > 0 };
   }

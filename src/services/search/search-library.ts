@@ -55,7 +55,8 @@ const PASSAGES_QUERY = `
     WHERE value ->> 1 >= place - ${SNIPPET_LEAD} AND value ->> 0 < place + length(?2) + ${SNIPPET_TAIL}
   ) AS passage FROM found CROSS JOIN searchLines USING (entryId, page)`;
 
-function toSnippet(passage: string, query: string): string | undefined {
+function toSnippet(lines: string, query: string): string | undefined {
+  const passage = lines.replace(/(\p{L})[-\u00ad]\n(?=\p{Ll})/gu, '$1');
   const [match] = findRanges(passage, query);
   if (!match) return undefined;
   const before = passage.slice(0, match.start);

@@ -14,13 +14,12 @@ import { SentenceList } from './SentenceList';
 
 interface PageTextProps {
   player: Player;
-  pageCount: number;
   /** How much of the bottom lies behind the bar. */
   coveredHeight: number;
   onPlay(from: Place): void;
 }
 
-function NoSentences({ player, pageCount }: Pick<PageTextProps, 'player' | 'pageCount'>): ReactNode {
+function NoSentences({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation(['listen', 'common']);
   const { page, content, failure } = useStore(player.state);
   if (failure) {
@@ -36,7 +35,7 @@ function NoSentences({ player, pageCount }: Pick<PageTextProps, 'player' | 'page
       <EmptyState
         icon="image"
         title={t('noText.title')}
-        message={t(page < pageCount ? 'noText.goOn' : 'noText.last')}
+        message={t(page < player.pageCount ? 'noText.goOn' : 'noText.last')}
       />
     );
   }
@@ -47,12 +46,12 @@ function NoSentences({ player, pageCount }: Pick<PageTextProps, 'player' | 'page
   );
 }
 
-export function PageText({ player, pageCount, coveredHeight, onPlay }: PageTextProps): ReactNode {
+export function PageText({ player, coveredHeight, onPlay }: PageTextProps): ReactNode {
   const { page, sentence, content, failure, status } = useStore(player.state);
   if (failure || !content?.sentences.length) {
     return (
       <View style={[layout.fill, { paddingBottom: coveredHeight }]}>
-        <NoSentences player={player} pageCount={pageCount} />
+        <NoSentences player={player} />
       </View>
     );
   }

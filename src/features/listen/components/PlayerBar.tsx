@@ -16,7 +16,6 @@ import { Pill } from './Pill';
 
 interface PlayerBarProps {
   player: Player;
-  pageCount: number;
   /** Absent while there is no voice to play with. */
   onPlay?(): void;
   onChooseVoice(): void;
@@ -26,7 +25,7 @@ interface PlayerBarProps {
 const SKIP_SECONDS = 15;
 const BOTTOM_MARGIN = 24;
 
-export function PlayerBar({ player, pageCount, onPlay, onChooseVoice, onHeight }: PlayerBarProps): ReactNode {
+export function PlayerBar({ player, onPlay, onChooseVoice, onHeight }: PlayerBarProps): ReactNode {
   const { t } = useTranslation('listen');
   const { card, line, brand } = usePalette();
   const isPlaying = useStore(player.state, ({ status }) => status === 'playing');
@@ -53,7 +52,7 @@ export function PlayerBar({ player, pageCount, onPlay, onChooseVoice, onHeight }
           />
         </View>
       )}
-      <PageControls player={player} pageCount={pageCount} />
+      <PageControls player={player} />
       <View style={[layout.row, styles.controls]}>
         <Pill
           label={t('speed')}

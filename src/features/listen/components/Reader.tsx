@@ -56,10 +56,9 @@ export function Reader({ document, startPlace, startLanguage }: ReaderProps): Re
         <NoVoiceNotice voices={voices} />
         {status === 'speechFailed' && <Notice tone="danger" text={t('speechFailed')} />}
       </View>
-      <PageText player={player} pageCount={document.pageSizes.length} coveredHeight={barHeight} onPlay={play} />
+      <PageText player={player} coveredHeight={barHeight} onPlay={play} />
       <PlayerBar
         player={player}
-        pageCount={document.pageSizes.length}
         onPlay={voices.voice && (() => play())}
         onChooseVoice={() => setIsChoosingVoice(true)}
         onHeight={setBarHeight}

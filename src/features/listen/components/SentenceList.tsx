@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { FIXED, RADIUS, TAB_GUTTER } from '@/constants/theme';
+import { FIXED, GUTTER, RADIUS } from '@/constants/theme';
 import type { Sentence } from '@/engine/text/script';
 
 interface SentenceListProps {
@@ -28,7 +28,7 @@ export function SentenceList({ sentences, current, coveredHeight, onChoose }: Se
   useEffect(() => {
     if (!isLaidOut || current === null || isDragged.current) return;
     void list.current?.scrollToIndex({ index: current, viewOffset: -LEAD_HEIGHT, animated });
-  }, [isLaidOut, current, animated]);
+  }, [isLaidOut, current, animated, coveredHeight]);
 
   return (
     <FlashList
@@ -36,7 +36,7 @@ export function SentenceList({ sentences, current, coveredHeight, onChoose }: Se
       data={sentences}
       extraData={current}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: TAB_GUTTER, paddingBottom: coveredHeight }}
+      contentContainerStyle={styles.content}
       onLoad={() => setIsLaidOut(true)}
       onScrollBeginDrag={() => (isDragged.current = true)}
       onScrollEndDrag={() => (isDragged.current = false)}
@@ -47,7 +47,13 @@ export function SentenceList({ sentences, current, coveredHeight, onChoose }: Se
           accessibilityHint={t('readFromHere')}
           accessibilityState={{ selected: index === current }}
           onPress={() => onChoose(index)}
-          style={[styles.sentence, startsParagraph && styles.paragraph, index === current && styles.current]}
+          style={[
+            styles.sentence,
+            startsParagraph && styles.paragraph,
+            index === current && styles.current,
+            // The list would not scroll into its own padding to show a sentence.
+            index === sentences.length - 1 && { marginBottom: coveredHeight },
+          ]}
         >
           <Label type="reading" style={index === current && styles.currentText}>
             {text}
@@ -59,6 +65,7 @@ export function SentenceList({ sentences, current, coveredHeight, onChoose }: Se
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER },
   sentence: {
     minHeight: 44,
     justifyContent: 'center',
