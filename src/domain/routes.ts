@@ -22,10 +22,13 @@ export type DocumentToolId =
   | 'listen'
   | 'metadata';
 
+/** `resumes` goes on with the unfinished scan without asking. */
+type ScanParams = { resumes?: boolean } | undefined;
+
 /** A tool's id is also the name of its route. */
 type ToolRoutes = Record<DocumentToolId, DocumentToolParams> & {
-  scan: undefined;
-  idCard: undefined;
+  scan: ScanParams;
+  idCard: ScanParams;
   merge: { documentIds?: string[] } | undefined;
   imagesToPdf: { files?: PickedFile[] } | undefined;
   textToPdf: { file?: PickedFile } | undefined;

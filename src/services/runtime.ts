@@ -51,6 +51,6 @@ export async function openRuntime({
   const scanner = await openScanner(tools, services.imaging);
   const jobs = createJobRunner(tools, access);
   const pagePictures = createPagePictures(engine);
-  const openDocuments = createOpenDocuments(engine, library, pagePictures.forget);
+  const openDocuments = createOpenDocuments(engine, library, pagePictures);
   return { ...services, engine, library, access, jobs, scanner, pagePictures, openDocuments };
 }

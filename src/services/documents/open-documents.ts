@@ -7,6 +7,7 @@ import type { Session } from '@/engine/render/sessions';
 import type { PdfSource } from '@/engine/types';
 import type { Engine } from '../engine/client';
 import type { Library } from '../library/library';
+import type { PagePictures } from '../rendering/page-pictures';
 
 /** A document whose bytes are in the engine. It holds the password, so it never goes in a route, a key or a store. */
 export interface OpenDocument extends Session {
@@ -33,7 +34,7 @@ interface Entry {
 export function createOpenDocuments(
   engine: Engine,
   library: Library,
-  onClose: (sessionId: number) => void,
+  pictures: Pick<PagePictures, 'admit' | 'forget'>,
 ): OpenDocuments {
   const entries = new Map<string, Entry>();
 
@@ -43,7 +44,9 @@ export function createOpenDocuments(
     try {
       // A rebuilt record of a locked file learns its facts at the first unlock.
       if (record.pageCount === 0) await library.correctFacts(record.id, await engine.run('inspectPdf', { source }));
-      return { source, ...(await engine.run('openSession', { source })) };
+      const session = await engine.run('openSession', { source });
+      pictures.admit(session.sessionId, source);
+      return { source, ...session };
     } catch (error) {
       engine.release(source.bytes);
       throw error;
@@ -65,7 +68,7 @@ export function createOpenDocuments(
         if (--entry.leases > 0) return;
         entries.delete(key);
         engine.release(opened.source.bytes);
-        onClose(opened.sessionId);
+        pictures.forget(opened.sessionId);
         engine.run('closeSession', { sessionId: opened.sessionId }).catch(ignore);
       });
       return { document: { ...opened, record: current ?? record }, release };
