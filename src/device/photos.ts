@@ -1,1 +1,20 @@
-export const photos = undefined;
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
+import type { Photos } from '@/services/contracts/photos';
+import { onErrand } from '@/services/errands';
+import { toUri } from './files';
+
+/** From this version on, adding a photo needs no permission. */
+const ANDROID_11 = 30;
+const WRITE_ONLY = true;
+
+export const photos: Photos = {
+  async requestAccess() {
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_11) return true;
+    return (await onErrand(() => requestPermissionsAsync(WRITE_ONLY, []))).granted;
+  },
+  async add(path) {
+    // Android takes the type from the address's ending, and finds none in a name that holds one of these.
+    await Asset.create(toUri(path).replace(/[!'~]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`));
+  },
+};
