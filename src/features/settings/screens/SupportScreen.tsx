@@ -10,7 +10,6 @@ import { LeaveGuard } from '@/components/overlay/LeaveGuard';
 import { Screen } from '@/components/Screen';
 import { Card } from '@/components/Surfaces';
 import { useIsPro } from '@/services/access/hooks';
-import { onErrand } from '@/services/errands';
 import { useRuntime } from '@/services/runtime-context';
 import { mailtoUrl, supportMessage } from '../support-message';
 import { APP_VERSION } from '../version';
@@ -29,7 +28,7 @@ export function SupportScreen(): ReactNode {
   function send(): void {
     const message = supportMessage({ subject, text, isPro, build: `${APP_VERSION}, ${Platform.OS}` });
     const handedOver = ADDRESS
-      ? onErrand(() => Linking.openURL(mailtoUrl(ADDRESS, message)))
+      ? Linking.openURL(mailtoUrl(ADDRESS, message))
       : sharing.shareText(message.subject, message.body);
     setHasFailed(false);
     handedOver.then(
