@@ -1,7 +1,7 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { joinBytes } from '../pdf/bytes';
 import type { Pixels } from '../types';
-import { RunDeflater } from './run-deflater';
+import { CLOSING_BYTES, RunDeflater } from './run-deflater';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const ZLIB_HEADER = Uint8Array.of(0x78, 0x01);
@@ -10,8 +10,10 @@ const NO_FILTER = 0;
 const GREY = { pixelBytes: 1, colorType: 0 } as const;
 const COLOR = { pixelBytes: 3, colorType: 2 } as const;
 
-/** Dense text in colour stays within this. A photograph passes it within its first rows. */
-const BUDGET = { bytes: 48_000, bytesPerPixel: 0.5 };
+/** Dense black text stays within this many bytes. A photograph passes it within its first rows. */
+function budgetFor(pixelCount: number): number {
+  return 48_000 + Math.floor(pixelCount * 0.4);
+}
 
 function uint32(...values: number[]): Uint8Array {
   return Uint8Array.from(values.flatMap((value) => [value >>> 24, value >>> 16, value >>> 8, value]));
@@ -22,8 +24,8 @@ function chunk(name: string, ...data: Uint8Array[]): Uint8Array[] {
   return [uint32(body.length - name.length), body, uint32(crc32(body))];
 }
 
-/** Gives the Adler-32 checksum after the row, or null if it meets colour when asked for grey. */
-function addRow(deflater: RunDeflater, row: Int32Array, pixelBytes: 1 | 3, adler: number): number | null {
+/** Gives the Adler-32 checksum after the row. */
+function addRow(deflater: RunDeflater, row: Int32Array, pixelBytes: 1 | 3, adler: number): number {
   let sum = adler & 0xffff;
   let sumOfSums = (adler >>> 16) + sum;
   deflater.addByte(NO_FILTER);
@@ -34,7 +36,6 @@ function addRow(deflater: RunDeflater, row: Int32Array, pixelBytes: 1 | 3, adler
     const red = pixel & 0xff;
     const green = (pixel >> 8) & 0xff;
     const blue = (pixel >> 16) & 0xff;
-    if (pixelBytes === 1 && (red !== green || red !== blue)) return null;
     deflater.addRun(pixel & 0xffffff, count);
     // The checksum of a whole run, in one step.
     const total = pixelBytes === 1 ? red : red + green + blue;
@@ -45,30 +46,28 @@ function addRow(deflater: RunDeflater, row: Int32Array, pixelBytes: 1 | 3, adler
   return ((sumOfSums % ADLER_MODULUS) << 16) | (sum % ADLER_MODULUS);
 }
 
-function encodeAs(
-  { pixelBytes, colorType }: typeof GREY | typeof COLOR,
-  { data, width, height }: Pixels,
-): Uint8Array | null {
-  const room = new Uint8Array(BUDGET.bytes + Math.floor(width * height * BUDGET.bytesPerPixel));
-  const deflater = new RunDeflater(room, pixelBytes);
-  let adler: number | null = 1;
-  for (let y = 0; y < height && adler !== null && deflater.length < room.length; y++) {
-    adler = addRow(deflater, new Int32Array(data.buffer, data.byteOffset + y * width * 4, width), pixelBytes, adler);
-  }
-  const deflated = deflater.finish();
-  if (adler === null || deflater.length >= room.length) return null;
-  return joinBytes([
-    SIGNATURE,
-    ...chunk('IHDR', uint32(width, height), Uint8Array.of(8, colorType, 0, 0, 0)),
-    ...chunk('IDAT', ZLIB_HEADER, deflated, uint32(adler)),
-    ...chunk('IEND'),
-  ]);
+function isGrey(pixels: Int32Array): boolean {
+  for (let index = 0; index < pixels.length; index++) if ((pixels[index] ^ (pixels[index] >> 8)) & 0xffff) return false;
+  return true;
 }
 
 /**
  * A page of text is mostly bare paper, so coding only its runs gives an exact picture in a fraction of JPEG's time.
  * Null for a page that is too busy for that, such as a scan. Transparency is left out.
  */
-export function encodePaperPng(pixels: Pixels): Uint8Array | null {
-  return encodeAs(GREY, pixels) ?? encodeAs(COLOR, pixels);
+export function encodePaperPng({ data, width, height }: Pixels): Uint8Array | null {
+  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
+  const { pixelBytes, colorType } = isGrey(pixels) ? GREY : COLOR;
+  const deflater = new RunDeflater(new Uint8Array(budgetFor(pixels.length) + CLOSING_BYTES), pixelBytes);
+  let adler = 1;
+  for (let end = width; end <= pixels.length; end += width) {
+    adler = addRow(deflater, pixels.subarray(end - width, end), pixelBytes, adler);
+    if (deflater.length > budgetFor(end)) return null;
+  }
+  return joinBytes([
+    SIGNATURE,
+    ...chunk('IHDR', uint32(width, height), Uint8Array.of(8, colorType, 0, 0, 0)),
+    ...chunk('IDAT', ZLIB_HEADER, deflater.finish(), uint32(adler)),
+    ...chunk('IEND'),
+  ]);
 }

@@ -5,6 +5,8 @@ const MIN_COPY = 3;
 const MAX_COPY = 258;
 const END_OF_BLOCK = 256;
 const LAST_BLOCK_FIXED = (0b011 << COUNT_BITS) | 3;
+/** The most that `finish` adds. */
+export const CLOSING_BYTES = 2;
 
 function huffman(value: number, count: number): number {
   let reversed = 0;
