@@ -39,11 +39,13 @@ export interface WatermarkLayout {
 const MARGIN_SHARE = 0.04;
 const TILE_GAP = 1.25 * LAYOUT_FONT_SIZE;
 const MAX_TILES_A_SIDE = 24;
-const LOGO_SIDE = 4 * LAYOUT_FONT_SIZE;
 
-/** A logo is laid out like text: its longer side is four times the font size. */
+/** A logo is laid out like text: its longer side is this many times the font size. */
+export const LOGO_SIDE_EMS = 4;
+
 export function logoBox(pixels: Size): Size {
-  return fitWithin(pixels, { width: LOGO_SIDE, height: LOGO_SIDE });
+  const side = LOGO_SIDE_EMS * LAYOUT_FONT_SIZE;
+  return fitWithin(pixels, { width: side, height: side });
 }
 
 /** Where each whole tile starts along one side. Past the cap on their number, they spread out. */
