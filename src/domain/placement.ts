@@ -39,6 +39,10 @@ export function centredOn(centre: Point, size: Size, page: Size, factor = 1): Re
   return movedBy({ ...centre, width, height }, { x: -width / 2, y: -height / 2 }, page);
 }
 
+export function scaledBy(rect: Rect, factor: number, page: Size): Rect {
+  return centredOn(centreOf(rect), rect, page, factor);
+}
+
 /** Pulls the bottom right corner by `shift`, and keeps the shape. At the page's edge it grows the other way. */
 export function stretchedBy(rect: Rect, shift: Point, page: Size): Rect {
   const { width, height } = rect;

@@ -12,9 +12,20 @@ import { listSignatures } from './store';
 
 export const SIGNATURES_KEY = 'signatures';
 
-export function useSignatures(): UseQueryResult<Signature[]> {
+export interface ShownSignature extends Signature {
+  uri: string;
+}
+
+export async function listShownSignatures(runtime: Runtime): Promise<ShownSignature[]> {
+  const signatures = await listSignatures(runtime);
+  // One whose file is gone is still listed, so that it can be deleted.
+  const uriOf = ({ pngPath }: Signature): Promise<string> => runtime.files.uriOf(pngPath).catch(() => '');
+  return Promise.all(signatures.map(async (signature) => ({ ...signature, uri: await uriOf(signature) })));
+}
+
+export function useSignatures(): UseQueryResult<ShownSignature[]> {
   const runtime = useRuntime();
-  return useQuery({ queryKey: [SIGNATURES_KEY], queryFn: () => listSignatures(runtime) });
+  return useQuery({ queryKey: [SIGNATURES_KEY], queryFn: () => listShownSignatures(runtime) });
 }
 
 /** Runs one of the store's changes, and refreshes the list. */

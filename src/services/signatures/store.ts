@@ -6,6 +6,8 @@ import { INKS, type Signature } from '@/domain/signature';
 import type { Sql } from '../library/database';
 import { dispose, markForDisposal, moveIn } from '../library/disposals';
 import type { Runtime } from '../runtime';
+import { requireFreeSpace } from '../storage/checks';
+import { newStagingPath } from '../storage/paths';
 
 type Storage = Pick<Runtime, 'files' | 'library'>;
 
@@ -53,6 +55,19 @@ export function addSignature(
     await moveIn(database, files, [{ stagedPath, filePath: signature.pngPath }], (sql) => insert(sql, signature));
     return signature;
   });
+}
+
+export function addDrawnSignature(
+  storage: Storage,
+  { pngBase64, strokeColor }: { pngBase64: string; strokeColor: string },
+): Promise<Signature> {
+  const { files } = storage;
+  const stagedPath = newStagingPath();
+  return failingAs('storageFailed', async () => {
+    await requireFreeSpace(files);
+    await files.appendBase64(stagedPath, pngBase64);
+    return addSignature(storage, stagedPath, { strokeColor });
+  }).finally(() => files.remove(stagedPath).catch(ignore));
 }
 
 export function removeSignature({ files, library: { database } }: Storage, { id, pngPath }: Signature): Promise<void> {
