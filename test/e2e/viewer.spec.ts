@@ -139,6 +139,15 @@ test('Find counts the matches, marks them and steps through them', async ({ page
   await expect(position(page)).toHaveAccessibleName('Page 30 of 30');
 });
 
+test('in a window of another width, the place is kept and the page is drawn again', async ({ page }) => {
+  await view(page, await makePdf({ pages: 300 }));
+  await jumpTo(page, 250);
+  await expect(picture(page, 250)).toHaveJSProperty('naturalWidth', 740);
+  await page.setViewportSize({ width: 560, height: 844 });
+  await expect(picture(page, 250)).toHaveJSProperty('naturalWidth', 1080);
+  await expect(position(page)).toHaveAccessibleName('Page 250 of 300');
+});
+
 test('a page that cannot be drawn says so, and the others show', async ({ page }) => {
   await view(page, await pdfWithBrokenPage());
   await expect(page.getByText('Page 2 cannot be shown')).toBeVisible();

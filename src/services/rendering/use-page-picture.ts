@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PictureRequest } from '@/engine/render/screen';
 import { useRuntime } from '../runtime-context';
 import { pictureKey, type Picture, type Urgency } from './page-pictures';
@@ -6,12 +6,14 @@ import { pictureKey, type Picture, type Urgency } from './page-pictures';
 /** Undefined until it is drawn. With no urgency, nothing more is asked of the engine. */
 export function usePagePicture(request: PictureRequest, urgency: Urgency | null): Picture | undefined {
   const { pagePictures } = useRuntime();
-  const [received, setReceived] = useState<{ key: string; picture: Picture }>();
-  const key = pictureKey(request);
-  const isReceived = received?.key === key;
-  const want = useEffectEvent((how: Urgency) =>
-    pagePictures.want(request, how, (picture) => setReceived({ key, picture })),
-  );
-  useEffect(() => (urgency && !isReceived ? want(urgency) : undefined), [key, urgency, isReceived]);
-  return isReceived ? received.picture : pagePictures.cached(request);
+  const [{ asked, picture }, setState] = useState<{ asked: PictureRequest; picture?: Picture }>({ asked: request });
+  const isAsked = pictureKey(asked) === pictureKey(request);
+  if (!isAsked) setState({ asked: request });
+
+  useEffect(() => {
+    if (!urgency || picture !== undefined) return;
+    return pagePictures.want(asked, urgency, (drawn) => setState({ asked, picture: drawn }));
+  }, [pagePictures, asked, picture, urgency]);
+
+  return isAsked && picture !== undefined ? picture : pagePictures.cached(request);
 }
