@@ -20,11 +20,11 @@ function onWebGl(kit: SkiaKit): SkiaKit {
   const { Skia } = kit;
   const surface = Skia.Surface.MakeOffscreen(MAX_PAGE_SIDE, MAX_PAGE_SIDE);
   if (!surface) return kit;
-  const canvas = surface.getCanvas();
   return {
     ...kit,
     render(size, draw) {
       const { width, height } = size;
+      const canvas = surface.getCanvas();
       canvas.save();
       canvas.clipRect({ x: 0, y: 0, width, height }, kit.ClipOp.Intersect, false);
       draw(canvas);

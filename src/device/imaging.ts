@@ -1,4 +1,13 @@
-import { ClipOp, FilterMode, ImageFormat, MipmapMode, PaintStyle, Skia, TileMode } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ClipOp,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import type { Imaging } from '@/services/contracts/imaging';
 import { drawPage } from '@/services/imaging/draw-page';
@@ -7,7 +16,7 @@ import { shrinkPhoto } from '@/services/imaging/shrink-photo';
 import { requireSize } from '@/services/storage/checks';
 import { files, toUri } from './files';
 
-const api: SkiaApi = { Skia, ClipOp, FilterMode, ImageFormat, MipmapMode, PaintStyle, TileMode };
+const api: SkiaApi = { Skia, BlendMode, ClipOp, FilterMode, ImageFormat, MipmapMode, PaintStyle, TileMode };
 
 export const imaging: Imaging = {
   startThread() {

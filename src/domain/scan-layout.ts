@@ -3,7 +3,7 @@ import { distance, trueAspect, turnQuad } from './perspective';
 import { FULL_FRAME, type ScanPage } from './scan';
 
 /** The ID-1 format of ISO/IEC 7810. */
-export const CARD_MM = { width: 85.6, height: 54, cornerRadius: 2.88 };
+export const CARD_MM = { width: 85.6, height: 54, cornerRadius: 3.3 };
 const CARD_GAP_POINTS = 20 * POINTS_PER_MM;
 
 export const CARD_POINTS: Size = { width: CARD_MM.width * POINTS_PER_MM, height: CARD_MM.height * POINTS_PER_MM };

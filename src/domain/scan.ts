@@ -33,6 +33,8 @@ export interface ScanPage {
   corners: Quad;
   /** Null if no document was found in the photo. */
   foundCorners: Quad | null;
+  /** No edges were found, and the user has not looked at the crop yet. */
+  isCropGuessed: boolean;
   rotation: QuarterTurn;
   filter: ScanFilter;
   side: CardSide | 'none';

@@ -9,9 +9,11 @@ const SKIPPED_PROBES = 12;
 const SPAN = 6;
 const MIN_CONTRAST = 20;
 const MIN_EDGES = 40;
+/** A long smear leaves next to no edges across it. */
+const MAX_IMBALANCE = 40;
 
-/** The mean share of an edge's contrast that its steepest pixel takes, along one direction. 1 if there are no edges. */
-function steepnessAlong(photo: Pixels, probes: Int32Array, step: number): number {
+/** The mean share of an edge's contrast that its steepest pixel takes, along one direction. */
+function steepnessAlong(photo: Pixels, probes: Int32Array, step: number): { edges: number; steepness: number } {
   let [edges, steepness, weight] = [0, 0, 0];
   for (const start of probes) {
     if (start + SPAN * step >= photo.data.length) continue;
@@ -29,15 +31,18 @@ function steepnessAlong(photo: Pixels, probes: Int32Array, step: number): number
     steepness += steepest * (high - low);
     weight += (high - low) ** 2;
   }
-  return edges < MIN_EDGES ? 1 : steepness / weight;
+  return { edges, steepness: edges < MIN_EDGES ? 1 : steepness / weight };
 }
 
-/** From 1/6 for a smear to 1. A shaken camera smears one direction only, so the worst direction counts. */
+/** From 0 for a smear to 1. A shaken camera smears one direction only, so the worst direction counts. */
 export function sharpnessOf(photo: Pixels, corners: Quad): number {
   const isInner = (at: number, count: number): boolean => at >= SKIPPED_PROBES && at < count - SKIPPED_PROBES;
   const probes = offsetsUnder(photo, corners, PROBES).filter(
     (_, index) => isInner(index % PROBES.width, PROBES.width) && isInner(index / PROBES.width, PROBES.height),
   );
   const steps = [1, photo.width - 1, photo.width, photo.width + 1];
-  return Math.min(...steps.map((step) => steepnessAlong(photo, probes, step * 4)));
+  const directions = steps.map((step) => steepnessAlong(photo, probes, step * 4));
+  const counts = directions.map(({ edges }) => edges);
+  if (Math.max(...counts) > Math.max(MIN_EDGES, Math.min(...counts)) * MAX_IMBALANCE) return 0;
+  return Math.min(...directions.map(({ steepness }) => steepness));
 }

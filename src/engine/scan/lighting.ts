@@ -89,7 +89,10 @@ export async function measureLighting({ image, corners, isCard }: LightingInput)
   const ground = { ...size, channels: channels.map((plane) => withoutMarks(plane, size, MARK_RADIUS)) };
   const mask = paperMask(ground);
   if (mask.reduce((sum, cell) => sum + cell, 0) < mask.length * MIN_PAPER_SHARE) return evenLighting(channels, darkest);
-  const [red, green, blue] = ground.channels.map((plane) => fillGaps(plane, mask, size));
+  const [red, green, blue] = ground.channels.map((plane) =>
+    // Smoothing must not carry light over a shadow's edge, where it would leave a dark line.
+    fillGaps(plane, mask, size).map((level, cell) => (mask[cell] ? Math.min(level, plane[cell]) : level)),
+  );
   const print = darkest.map((level, cell) => (255 * level) / (1 + (red[cell] + 2 * green[cell] + blue[cell]) / 4));
   const black = Math.min(BLACK.max, (BLACK.share * levelAt(print, BLACK.rank)) / 255);
   return { paper: await toPng({ ...size, channels: [red, green, blue] }), black, isPaper: true };

@@ -23,6 +23,7 @@ interface Region {
 const SHARP_BEND = 0.07;
 const NOISE_LEVELS = 3;
 const MARGIN = 0.03;
+const RIM = { width: 4, minLevel: 0.96 };
 const MIN_REGION_SHARE = 0.003;
 const SHADOW = { minMarginShare: 0.01, minBrightness: 0.3, maxTint: 0.25 };
 /** Whitening an area that bears light print would erase the print. */
@@ -107,6 +108,14 @@ function isInOtherLight(region: Region, main: Region): boolean {
   );
 }
 
+/** Takes back the cells along edges that are no darker than the paper beside them, such as a hard shadow's rim. */
+function withRims(mask: Plane, ground: Ground): Plane {
+  const [red, green, blue] = ground.channels;
+  const level = (at: number): number => red[at] + green[at] + blue[at];
+  const paperLevels = mask.map((isPaper, at) => (isPaper ? level(at) : Infinity));
+  return spread(paperLevels, ground, RIM.width, -1).map((darkest, at) => Number(level(at) >= darkest * RIM.minLevel));
+}
+
 /** 1 for each cell that shows bare paper, in whatever light, and 0 for the rest. */
 export function paperMask(ground: Ground): Plane {
   const regions = findRegions(ground);
@@ -118,5 +127,5 @@ export function paperMask(ground: Ground): Plane {
   for (const { cells } of [main, ...others.filter((region) => isInOtherLight(region, main))]) {
     cells.forEach((at) => (mask[at] = 1));
   }
-  return mask;
+  return withRims(mask, ground);
 }

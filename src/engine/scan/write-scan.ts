@@ -8,15 +8,16 @@ import type { BilevelImage } from './bilevel';
 
 export type ScanImage = { jpeg: Uint8Array } | BilevelImage;
 
-function embedBilevel({ context }: PDFDocument, { bits, width, height }: BilevelImage): PDFRef {
-  const stream = context.stream(bits, {
+function embedBilevel({ context }: PDFDocument, { fax, width, height }: BilevelImage): PDFRef {
+  const stream = context.stream(fax, {
     Type: 'XObject',
     Subtype: 'Image',
     Width: width,
     Height: height,
     BitsPerComponent: 1,
     ColorSpace: 'DeviceGray',
-    Filter: 'FlateDecode',
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: width, Rows: height },
   });
   return context.register(stream);
 }

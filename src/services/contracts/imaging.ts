@@ -23,7 +23,14 @@ export interface Toning extends Lighting {
   white: number;
   gamma: number;
   saturation: number;
+  faintestTint: number;
   sharpening: number;
+}
+
+/** The picture gets the first JPEG quality that fits it in `maxBytes`, or else the last. */
+export interface Encoding {
+  qualities: number[];
+  maxBytes: number;
 }
 
 /** All that it takes to draw a page from its photo. */
@@ -37,9 +44,7 @@ export interface PageRecipe {
   toning: Toning | null;
   /** Null for a sheet. */
   card: { cornerRadius: number; purposeLines: Outline[] } | null;
-  /** JPEG qualities, tried in turn until the picture takes at most `maxBytes`. */
-  qualities: number[];
-  maxBytes: number;
+  encoding: Encoding;
 }
 
 /** `photo` is the location of an image file. A call gives null if the file cannot be decoded. */

@@ -6,7 +6,7 @@ import type { Own, SkiaKit } from './kit';
 
 const INK = { color: PALETTES.light.danger, opacity: 0.5 };
 /** Keeps the letters in sight on a dark or red card. */
-const HALO = { color: FIXED.paper, opacity: 0.35, stroke: 0.09 * LAYOUT_FONT_SIZE };
+const HALO = { color: FIXED.paper, opacity: 0.22, stroke: 0.09 * LAYOUT_FONT_SIZE };
 const RIM = { color: PALETTES.light.frame, opacity: 1, stroke: 3 };
 
 const SLANT_DEGREES = -14;
@@ -37,6 +37,9 @@ export function trimCard(kit: SkiaKit, own: Own, canvas: SkCanvas, size: Size, r
 /** The lines are spread over the card, so that no crop leaves a useful part of it clean. */
 export function writeAcrossCard(kit: SkiaKit, own: Own, canvas: SkCanvas, size: Size, lines: Outline[]): void {
   'worklet';
+  const [halo, ink] = [own(paintOf(kit, HALO)), own(paintOf(kit, INK))];
+  // The card's own print stays dark under the letters.
+  ink.setBlendMode(kit.BlendMode.Multiply);
   lines.forEach((line, index) => {
     const path = own(kit.Skia.Path.MakeFromSVGString(line.path));
     const scale = size.width * Math.min(LINE.maxFontSize / LAYOUT_FONT_SIZE, LINE.maxLength / line.width);
@@ -45,8 +48,8 @@ export function writeAcrossCard(kit: SkiaKit, own: Own, canvas: SkCanvas, size: 
     canvas.rotate(SLANT_DEGREES, 0, 0);
     canvas.scale(scale, scale);
     canvas.translate(-line.width / 2, -line.height / 2);
-    canvas.drawPath(path, own(paintOf(kit, HALO)));
-    canvas.drawPath(path, own(paintOf(kit, INK)));
+    canvas.drawPath(path, halo);
+    canvas.drawPath(path, ink);
     canvas.restore();
   });
 }

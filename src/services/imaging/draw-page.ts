@@ -1,5 +1,5 @@
 import type { SkData, SkImage } from '@shopify/react-native-skia';
-import type { Jpeg, PageRecipe } from '../contracts/imaging';
+import type { Encoding, Jpeg, PageRecipe } from '../contracts/imaging';
 import { trimCard, writeAcrossCard } from './card';
 import { owning, type SkiaKit } from './kit';
 import { pageShader } from './page-shader';
@@ -8,14 +8,17 @@ import { resample } from './shrink-photo';
 /** Beyond this, sampling skips pixels of the photo and thin strokes break up. */
 const MAX_REDUCTION = 1.9;
 
-function encodeWithin(kit: SkiaKit, image: SkImage, { qualities, maxBytes }: PageRecipe): string {
+function encodeWithin(kit: SkiaKit, image: SkImage, { qualities, maxBytes }: Encoding): string {
   'worklet';
-  let base64 = '';
-  for (const quality of qualities) {
-    base64 = image.encodeToBase64(kit.ImageFormat.JPEG, quality);
-    if ((base64.length / 4) * 3 <= maxBytes) break;
+  const last = qualities[qualities.length - 1];
+  for (let quality = qualities[0]; ;) {
+    const base64 = image.encodeToBase64(kit.ImageFormat.JPEG, quality);
+    const room = maxBytes / ((base64.length / 4) * 3);
+    if (room >= 1 || quality === last) return base64;
+    // A page's size goes about as the square root of its quality.
+    const promising = quality * room ** 2;
+    quality = qualities.find((lower) => lower <= promising) ?? last;
   }
-  return base64;
 }
 
 export function drawPage(kit: SkiaKit, file: SkData, recipe: PageRecipe): Jpeg | null {
@@ -35,6 +38,6 @@ export function drawPage(kit: SkiaKit, file: SkData, recipe: PageRecipe): Jpeg |
       writeAcrossCard(kit, own, canvas, size, card.purposeLines);
       trimCard(kit, own, canvas, size, card.cornerRadius);
     });
-    return { ...size, base64: encodeWithin(kit, own(page), recipe) };
+    return { ...size, base64: encodeWithin(kit, own(page), recipe.encoding) };
   });
 }

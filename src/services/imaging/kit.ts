@@ -5,7 +5,7 @@ import type { Size } from '@/domain/geometry';
 
 export type SkiaApi = Pick<
   typeof import('@shopify/react-native-skia'),
-  'Skia' | 'ClipOp' | 'FilterMode' | 'ImageFormat' | 'MipmapMode' | 'PaintStyle' | 'TileMode'
+  'Skia' | 'BlendMode' | 'ClipOp' | 'FilterMode' | 'ImageFormat' | 'MipmapMode' | 'PaintStyle' | 'TileMode'
 >;
 
 export type Drawing = (canvas: SkCanvas) => void;

@@ -35,7 +35,7 @@ const TONED = `${CROP}
 uniform shader paper;
 uniform float2 paperSize;
 uniform float reach;
-uniform half black, white, gamma, saturation, sharpening;
+uniform half black, white, gamma, saturation, faintestTint, sharpening;
 
 const half3 LUMA = half3(0.299, 0.587, 0.114);
 
@@ -49,7 +49,7 @@ half3 filtered(float2 spot, float2 onPage) {
   half detail = grey - dot(around * gain, LUMA) / 4;
   // Faint detail and faint tints are the sensor's noise.
   half sharp = grey + sharpening * (detail - clamp(detail, -0.02, 0.02));
-  half3 tint = (lit - grey) * saturation * smoothstep(0.03, 0.12, length(lit - grey));
+  half3 tint = (lit - grey) * saturation * smoothstep(faintestTint, 4 * faintestTint, length(lit - grey));
 
   return saturate(pow(saturate((sharp - black) / (white - black)), gamma) + tint);
 }`;
@@ -71,6 +71,6 @@ export function pageShader(kit: SkiaKit, own: Own, photo: SkImage, recipe: PageR
   if (!toning) return shader(ORIGINAL, [photo], []);
   const paper = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBase64(toning.paper))));
   const reach = (SHARPENING_RADIUS * Math.max(photo.width(), photo.height())) / neededPhotoSide;
-  const curve = [toning.black, toning.white, toning.gamma, toning.saturation, toning.sharpening];
+  const curve = [toning.black, toning.white, toning.gamma, toning.saturation, toning.faintestTint, toning.sharpening];
   return shader(TONED, [photo, paper], [paper.width(), paper.height(), reach, ...curve]);
 }

@@ -23,7 +23,7 @@ export async function addPicked(
   async function add(location: string): Promise<void> {
     const image = await job.uploadFile(location);
     await job.run('checkPhoto', { image }).finally(() => job.release(image));
-    result.pageIds.push((await scanner.addPhoto({ ...options, location })).id);
+    result.pageIds.push(await scanner.addPhoto({ ...options, location }));
   }
 
   for (const [index, { uri, name }] of photos.entries()) {

@@ -64,8 +64,8 @@ function keepPhoto({ files, darkroom }: IntakeTools, id: string, location: strin
   });
 }
 
-/** The one way in, for the shutter, the photo picker and the system's camera. */
-export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<Omit<ScanPage, 'side'>> {
+/** The one way in, for the shutter, the photo picker and the system's camera. Gives the new page's id. */
+export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<string> {
   const { files, engine, darkroom, store } = tools;
   const { mode, pages } = store.state.getState();
   if (!photo.retakes && pages.length >= MAX_SCAN_PAGES[mode]) {
@@ -81,7 +81,15 @@ export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<Omi
   });
   const corners = found.foundCorners ?? photo.expectedCorners?.(small.original) ?? FULL_FRAME;
   const filter = startingFilter(mode, photo.preferredFilter);
-  const page = { ...found, id, photoSize: small.original, corners, rotation: 0, filter } as const;
+  const page = {
+    ...found,
+    id,
+    photoSize: small.original,
+    corners,
+    isCropGuessed: !found.foundCorners,
+    rotation: 0,
+    filter,
+  } as const;
   await store.change({ pages: withPage(store.state.getState(), page, photo.retakes) });
-  return page;
+  return id;
 }

@@ -4,7 +4,7 @@ import type { ScanFilter, ScanPage } from '@/domain/scan';
 import { CARD_MM, type PagePlan } from '@/domain/scan-layout';
 import type { Lighting } from '@/engine/scan/lighting';
 import type { Outline } from '@/domain/lettering';
-import type { PageRecipe, Shrinking, Toning } from '../contracts/imaging';
+import type { Encoding, PageRecipe, Shrinking, Toning } from '../contracts/imaging';
 
 /** A preview is drawn at once, from a small copy of the photo. A print is what the PDF holds. */
 export type Grade = 'preview' | 'print';
@@ -20,16 +20,21 @@ const SHEET_PIXELS = 1654 * 2340;
 /** More than this adds bytes and no detail. B&W is exempt: its edges need the pixels. */
 const MAX_ENLARGEMENT = 2;
 
-const PAPER_CURVE = { white: 0.92, gamma: 1.2, saturation: 1.3, sharpening: 1 };
-const PICTURE_CURVE = { white: 1, gamma: 1, saturation: 1.1, sharpening: 0.6 };
+const PAPER_CURVE = { white: 0.92, gamma: 1.2, saturation: 1.3, faintestTint: 0.03, sharpening: 1 };
+const PICTURE_CURVE = { white: 1, gamma: 1, saturation: 1.1, faintestTint: 0.002, sharpening: 0.6 };
 /** B&W keeps what is at least this share as dark as the page's darkest print. */
-const INK_THRESHOLD = { darkness: 0.3, softness: 0.08 };
+const INK_THRESHOLD = { darkness: 0.33, softness: 0.08 };
 
-const QUALITIES = [75, 55, 40, 30];
-const MAX_BYTES = { sheet: 295_000, card: 240_000 };
-const CARD_QUALITIES = [88, 75, 60, 45, 30];
-/** For pictures that are not stored as they are. */
-const UNLIMITED = { qualities: [85], maxBytes: Number.MAX_SAFE_INTEGER };
+/**
+ * Print on whitened paper stays crisp at a quality that would make a picture blocky.
+ * These qualities keep white at 255, where others round it to a faint grey.
+ */
+const ENCODINGS = {
+  paper: { qualities: [75, 60, 50, 40, 32, 27, 24, 21], maxBytes: 295_000 },
+  picture: { qualities: [75, 60, 50, 40, 32], maxBytes: 295_000 },
+  card: { qualities: [85, 75, 60, 50, 40, 32], maxBytes: 240_000 },
+  unstored: { qualities: [75], maxBytes: Infinity },
+} satisfies Record<string, Encoding>;
 
 export interface RecipeParts {
   page: Pick<ScanPage, 'photoSize' | 'filter' | 'side'>;
@@ -57,11 +62,10 @@ function printSize({ page, plan: { points } }: RecipeParts, inPhoto: Size): Size
   return { width: points.width * scale, height: points.height * scale };
 }
 
-function encodingFor({ filter, side }: RecipeParts['page'], grade: Grade): Pick<PageRecipe, 'qualities' | 'maxBytes'> {
-  if (grade === 'preview' || filter === 'bw') return UNLIMITED;
-  return side === 'none'
-    ? { qualities: QUALITIES, maxBytes: MAX_BYTES.sheet }
-    : { qualities: CARD_QUALITIES, maxBytes: MAX_BYTES.card };
+function encodingFor({ page, lighting }: RecipeParts, grade: Grade): Encoding {
+  if (grade === 'preview' || page.filter === 'bw') return ENCODINGS.unstored;
+  if (page.side !== 'none') return ENCODINGS.card;
+  return lighting?.isPaper ? ENCODINGS.paper : ENCODINGS.picture;
 }
 
 export function recipeFor(parts: RecipeParts, grade: Grade): PageRecipe {
@@ -80,6 +84,6 @@ export function recipeFor(parts: RecipeParts, grade: Grade): PageRecipe {
     neededPhotoSide: Math.max(page.photoSize.width, page.photoSize.height) * enlargement,
     toning: lighting && toningFor(page.filter, lighting),
     card: page.side === 'none' ? null : { cornerRadius, purposeLines },
-    ...encodingFor(page, grade),
+    encoding: encodingFor(parts, grade),
   };
 }

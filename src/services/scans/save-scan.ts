@@ -16,7 +16,7 @@ async function imageOf(job: Job, scanner: Scanner, page: ScanPage, finish: Finis
 
 /** Writes the scan in progress as one PDF, and ends it. If that fails, the scan stays as it was. */
 export async function saveScan(job: Job, scanner: Scanner, name: string, finish: Finish): Promise<DocumentRecord[]> {
-  const { mode, pages } = scanner.state.getState();
+  const { mode, pages } = await scanner.settled();
   const images: Remote<ScanImage>[] = [];
   for (const page of pages) {
     job.beginPart(images.length, pages.length);
@@ -25,6 +25,6 @@ export async function saveScan(job: Job, scanner: Scanner, name: string, finish:
   const pdf = await job.run('writeScan', { sheets: layOutSheets(pages, images, finish.pageSize) });
   await scanner.noteSaving(pdf.bytes.size);
   const documents = await job.save([{ pdf, name, source: mode === 'idCard' ? 'idScan' : 'scan' }]);
-  await scanner.clear().catch(ignore);
+  await scanner.clear(mode).catch(ignore);
   return documents;
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignore } from '@/domain/ignore';
-import { emptyScan, type Scan } from '@/domain/scan';
+import { emptyScan, type Scan, type ScanMode } from '@/domain/scan';
 import type { FileStore } from '../contracts/file-store';
 import type { Library } from '../library/library';
 import { selectRecords } from '../library/records';
@@ -22,7 +22,7 @@ export interface ScanStore {
   change(changes: Partial<Scan>): Promise<void>;
   noteSaving(sizeBytes: number): Promise<void>;
   /** Ends the scan, and deletes all that it stored. */
-  clear(): Promise<void>;
+  clear(nextMode: ScanMode): Promise<void>;
 }
 
 async function wasSaved({ database }: Library, { saving }: Manifest): Promise<boolean> {
@@ -65,8 +65,8 @@ export async function openScanStore(files: FileStore, library: Library): Promise
       await Promise.allSettled(dropped.map((path) => files.remove(path)));
     },
     noteSaving: (sizeBytes) => store({ since: new Date().toISOString(), sizeBytes }),
-    async clear() {
-      state.setState(emptyScan(state.getState().mode));
+    async clear(nextMode) {
+      state.setState(emptyScan(nextMode));
       await store();
       await Promise.allSettled([SCAN_FOLDER, PHOTO_PICKER_FOLDER].map((folder) => files.remove(folder)));
     },

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { ScanPage } from '@/domain/scan';
+import type { Scan } from '@/domain/scan';
 import type { Imaging } from '../contracts/imaging';
 import type { JobTools } from '../jobs/job';
 import { createDarkroom, type Darkroom } from './darkroom';
@@ -9,7 +9,10 @@ import { openScanStore, type ScanStore } from './scan-store';
 export interface Scanner extends ScanStore, Pick<Darkroom, 'picture' | 'warmUp'> {
   /** Looks at one of the camera's samples. The page `retakes` does not count as scanned already. */
   sight(sample: string, retakes?: string): Promise<Sighting>;
-  addPhoto(photo: NewPhoto): Promise<Omit<ScanPage, 'side'>>;
+  /** Gives the new page's id. */
+  addPhoto(photo: NewPhoto): Promise<string>;
+  /** The scan, once every photo on its way has arrived. */
+  settled(): Promise<Scan>;
 }
 
 export async function openScanner({ files, engine, library }: JobTools, imaging: Imaging): Promise<Scanner> {
@@ -24,6 +27,7 @@ export async function openScanner({ files, engine, library }: JobTools, imaging:
     warmUp: darkroom.warmUp,
     sight: (sample, retakes) => sight(tools, sample, retakes),
     addPhoto: (photo) => inTurn(() => addPhoto(tools, photo)),
-    clear: () => inTurn(() => store.clear().finally(darkroom.forget)),
+    settled: () => inTurn(store.state.getState),
+    clear: (nextMode) => inTurn(() => store.clear(nextMode).finally(darkroom.forget)),
   };
 }

@@ -1,0 +1,79 @@
+import type { CameraPictureOptions, CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { showFailure } from '@/components/overlay/Toast';
+import { afterCapture, nextAim, NO_AIM, type AimStatus } from '@/domain/auto-capture';
+import type { Quad } from '@/domain/geometry';
+import { feel } from '@/services/haptics';
+import { useRuntime } from '@/services/runtime-context';
+import { operateCamera, type CameraOperator, type Exposure } from '@/services/scans/camera-operator';
+import type { Sighting } from '@/services/scans/intake';
+import { nextFilter } from '../next-filter';
+import { cardGuideIn, inView } from '../viewfinder';
+
+const EXPOSURES: Record<Exposure, CameraPictureOptions> = {
+  sample: { imageType: 'jpg', quality: 0.5, scale: 0.5, skipProcessing: true, shutterSound: false },
+  photo: { imageType: 'jpg', quality: 0.92 },
+};
+
+interface LiveCameraOptions {
+  /** Null until it is ready. */
+  camera: CameraView | null;
+  isAutomatic: boolean;
+  retakes?: string;
+  onCaptured(pageId: string): void;
+}
+
+interface Sight {
+  status: AimStatus;
+  /** In fractions of the view. */
+  outline: Quad | null;
+}
+
+const NO_SIGHT: Sight = { status: 'searching', outline: null };
+
+export function useLiveCamera(options: LiveCameraOptions): Sight & { isCapturing: boolean; capture(): void } {
+  const { camera, isAutomatic, retakes, onCaptured } = options;
+  const { scanner, files } = useRuntime();
+  const operator = useRef<CameraOperator>(null);
+  const aim = useRef(NO_AIM);
+  const [sight, setSight] = useState(NO_SIGHT);
+  const [isCapturing, setIsCapturing] = useState(false);
+
+  async function keep(location: string): Promise<void> {
+    feel('light');
+    const scan = scanner.state.getState();
+    const expectedCorners = scan.mode === 'idCard' ? cardGuideIn : undefined;
+    onCaptured(await scanner.addPhoto({ location, retakes, expectedCorners, preferredFilter: nextFilter(scan) }));
+  }
+
+  function capture(): void {
+    if (!operator.current || isCapturing) return;
+    aim.current = afterCapture(aim.current);
+    setIsCapturing(true);
+    void operator.current
+      .capture(keep)
+      .catch(showFailure)
+      .finally(() => setIsCapturing(false));
+  }
+
+  const onSample = useEffectEvent((seen: Sighting | null) => {
+    if (seen) aim.current = nextAim(aim.current, seen, Date.now());
+    const outline = seen?.foundCorners ? inView(seen.foundCorners, seen.photoSize) : null;
+    setSight(seen ? { status: aim.current.status, outline } : NO_SIGHT);
+    if (seen && isAutomatic && aim.current.status === 'ready') capture();
+  });
+  const examine = useEffectEvent((sample: string) => scanner.sight(sample, retakes));
+
+  useEffect(() => {
+    if (!camera) return;
+    const expose = async (kind: Exposure): Promise<string> => (await camera.takePictureAsync(EXPOSURES[kind])).uri;
+    const started = operateCamera(files, { expose, examine, onSample });
+    operator.current = started;
+    return () => {
+      started.stop();
+      operator.current = null;
+    };
+  }, [camera, files]);
+
+  return { ...(camera ? sight : NO_SIGHT), isCapturing, capture };
+}
