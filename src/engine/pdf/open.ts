@@ -1,3 +1,4 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { PDFDocument } from 'pdf-lib';
 import { failingAs, toFailure } from '@/domain/errors';
 import { withPdfium } from '../pdfium/document';
@@ -15,6 +16,14 @@ export interface OpenedPdf {
 
 const parsedAhead = new WeakMap<Uint8Array, Promise<OpenedPdf>>();
 
+const TAIL_BYTES = 2048;
+
+/** A guess that spares a wasted parse. Word's files have a second section from birth, marked XRefStm. */
+function looksUpdated(bytes: Uint8Array): boolean {
+  const tail = latin1toString(bytes.subarray(-TAIL_BYTES));
+  return /\/Prev\s+\d+\s*[/>]/.test(tail) && !tail.includes('/XRefStm');
+}
+
 /** Null unless pdf-lib is sure to see the document that the viewer showed. */
 async function readPlain(bytes: Uint8Array): Promise<PDFDocument | null> {
   try {
@@ -31,7 +40,7 @@ async function readPlain(bytes: Uint8Array): Promise<PDFDocument | null> {
 function load(source: PdfSource): Promise<OpenedPdf> {
   return failingAs('damagedPdf', async () => {
     checkPdfBytes(source.bytes);
-    const plain = source.password ? null : await readPlain(source.bytes);
+    const plain = source.password || looksUpdated(source.bytes) ? null : await readPlain(source.bytes);
     if (plain) return { doc: plain, protection: null };
     return withPdfium(source, async (shown) => ({ doc: await readThroughPdfium(shown), protection: shown.protection }));
   });

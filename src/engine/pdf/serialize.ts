@@ -4,6 +4,7 @@ import {
   PDFDict,
   PDFInvalidObject,
   PDFName,
+  PDFNumber,
   PDFRef,
   PDFStream,
   type PDFContext,
@@ -19,14 +20,13 @@ export interface SerializedStream {
   contents: Uint8Array;
 }
 
-export interface SerializedDocument {
-  trailerEntries: string;
-  /** Object number n is at index n − 1. */
-  objects: (string | SerializedStream)[];
-}
+type WriteObject = (number: number, object: string | SerializedStream) => void;
 
-/** Numbers objects as it meets them, starting from the trailer, so what nothing refers to is never written. */
-export function serializeReachable(context: PDFContext, encryption: Encryption | null): SerializedDocument {
+/**
+ * Numbers objects as it meets them, starting from the trailer, so what nothing refers to is never written.
+ * Gives the trailer's entries.
+ */
+export function serializeReachable(context: PDFContext, encryption: Encryption | null, write: WriteObject): string {
   const numbers = new Map<PDFObject, number>();
 
   function referenceTo(target: PDFObject | undefined): string {
@@ -38,13 +38,15 @@ export function serializeReachable(context: PDFContext, encryption: Encryption |
 
   function entriesText(dict: PDFDict, strings: Encryption | null, skipped?: PDFName): string {
     let text = '';
-    for (const [key, value] of dict.entries()) {
-      if (key !== skipped) text += `${key.asString()} ${valueText(value, strings)}`;
+    for (const key of dict.keys()) {
+      const value = dict.get(key);
+      if (value && key !== skipped) text += `${key.asString()} ${valueText(value, strings)}`;
     }
     return text;
   }
 
   function valueText(object: PDFObject, strings: Encryption | null): string {
+    if (object instanceof PDFNumber) return object.toString();
     if (object instanceof PDFName) return object.asString();
     if (object instanceof PDFRef) return referenceTo(context.lookup(object));
     if (object instanceof PDFDict) return `<<${entriesText(object, strings)}>>`;
@@ -66,9 +68,8 @@ export function serializeReachable(context: PDFContext, encryption: Encryption |
   const info = context.lookup(context.trailerInfo.Info);
   const rootEntry = `/Root ${referenceTo(context.lookup(context.trailerInfo.Root))}`;
   const trailerEntries = info instanceof PDFDict ? `${rootEntry}/Info ${referenceTo(info)}` : rootEntry;
-  const objects: SerializedDocument['objects'] = [];
-  for (const object of numbers.keys()) {
-    objects.push(object instanceof PDFStream ? serializeStream(object) : valueText(object, null));
-  }
-  return { trailerEntries, objects };
+  numbers.forEach((number, object) =>
+    write(number, object instanceof PDFStream ? serializeStream(object) : valueText(object, null)),
+  );
+  return trailerEntries;
 }

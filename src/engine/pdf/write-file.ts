@@ -1,13 +1,14 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { zlibSync } from 'fflate';
-import type { PDFContext } from 'pdf-lib';
+import { copyStringIntoBuffer, type PDFContext } from 'pdf-lib';
 import type { Encryption } from '../protect/encryption';
 import type { ReportProgress } from '../types';
 import { serializeReachable, type SerializedStream } from './serialize';
 
 /** A reader inflates a whole object stream to reach one object, so they are kept small. */
 const OBJECTS_PER_STREAM = 200;
+const QUICK_DEFLATE = { level: 1, mem: 2 } as const;
 const XREF_ROW_BYTES = 7;
 const IN_FILE = 1;
 const IN_OBJECT_STREAM = 2;
@@ -26,9 +27,11 @@ class FileLayout {
   size = 0;
   readonly rows: XrefRow[] = [[0, 0, 0xffff]];
   private readonly parts: Part[] = [];
+  private readonly texts: [offset: number, text: string][] = [];
 
   addText(text: string): void {
-    this.add(latin1fromString(text), null);
+    this.texts.push([this.size, text]);
+    this.size += text.length;
   }
 
   beginObject(number: number, text: string): void {
@@ -45,6 +48,7 @@ class FileLayout {
 
   toBytes(report?: ReportProgress): Uint8Array {
     const file = new Uint8Array(this.size);
+    for (const [offset, text] of this.texts) copyStringIntoBuffer(text, file, offset);
     for (const { offset, bytes, encryption } of this.parts) {
       if (encryption) encryption.encrypt(bytes, file.subarray(offset));
       else file.set(bytes, offset);
@@ -68,7 +72,7 @@ function objectStream(members: NumberedText[]): SerializedStream {
   }
   return {
     entries: `/Type/ObjStm/N ${members.length}/First ${index.length}/Filter/FlateDecode`,
-    contents: zlibSync(latin1fromString(index + body), { level: 3 }),
+    contents: zlibSync(latin1fromString(index + body), QUICK_DEFLATE),
   };
 }
 
@@ -83,29 +87,43 @@ function xrefStream(rows: XrefRow[], trailerEntries: string): SerializedStream {
   const id = `<${toHex(crypto.getRandomValues(new Uint8Array(16)))}>`;
   return {
     entries: `/Type/XRef/Size ${rows.length}/W[1 4 2]/ID[${id}${id}]${trailerEntries}/Filter/FlateDecode`,
-    contents: zlibSync(new Uint8Array(table.buffer), { level: 3 }),
+    contents: zlibSync(new Uint8Array(table.buffer), QUICK_DEFLATE),
   };
 }
 
+/** Objects are packed as they come, so that the text of a whole document is never held at once. */
+function addObjects(
+  layout: FileLayout,
+  context: PDFContext,
+  encryption: Encryption | null,
+): { trailerEntries: string; count: number } {
+  const packs: { numbers: number[]; stream: SerializedStream }[] = [];
+  let waiting: NumberedText[] = [];
+  let count = 0;
+  const pack = (): void => {
+    packs.push({ numbers: waiting.map(([number]) => number), stream: objectStream(waiting) });
+    waiting = [];
+  };
+  const trailerEntries = serializeReachable(context, encryption, (number, object) => {
+    count = number;
+    if (typeof object !== 'string') layout.addStream(number, object, encryption);
+    else if (waiting.push([number, object]) === OBJECTS_PER_STREAM) pack();
+  });
+  if (waiting.length > 0) pack();
+  for (const { numbers, stream } of packs) {
+    layout.addStream(++count, stream, encryption);
+    numbers.forEach((number, index) => (layout.rows[number] = [IN_OBJECT_STREAM, count, index]));
+  }
+  return { trailerEntries, count };
+}
+
 export function writeFile(context: PDFContext, encryption: Encryption | null, report?: ReportProgress): Uint8Array {
-  const { objects, trailerEntries } = serializeReachable(context, encryption);
   const layout = new FileLayout();
   const version = context.header.toString().startsWith('%PDF-2') ? '2.0' : '1.7';
   layout.addText(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
+  const { trailerEntries, count } = addObjects(layout, context, encryption);
 
-  const packed: NumberedText[] = [];
-  objects.forEach((object, index) => {
-    if (typeof object === 'string') packed.push([index + 1, object]);
-    else layout.addStream(index + 1, object, encryption);
-  });
-
-  let lastNumber = objects.length;
-  for (let start = 0; start < packed.length; start += OBJECTS_PER_STREAM) {
-    const members = packed.slice(start, start + OBJECTS_PER_STREAM);
-    layout.addStream(++lastNumber, objectStream(members), encryption);
-    members.forEach(([number], index) => (layout.rows[number] = [IN_OBJECT_STREAM, lastNumber, index]));
-  }
-
+  let lastNumber = count;
   if (encryption) layout.beginObject(++lastNumber, `${encryption.dictionary}\nendobj\n`);
   const encryptEntry = encryption ? `/Encrypt ${lastNumber} 0 R` : '';
 
