@@ -1,10 +1,23 @@
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib';
 import { AppError } from '@/domain/errors';
+import { once } from '@/domain/once';
 import { joinBytes } from './bytes';
 import { dictsAt, itemsAt, keyOf, numberAt, setEntries } from './objects';
 
 const ZLIB_HEADER_BYTES = 2;
+
+const scratch = once(() => new Uint8Array(1 << 20));
+
+/** Null unless the stream is sound and fits. Left to itself, fflate allocates 128 KB for each page. */
+function inflateSmall(bytes: Uint8Array): Uint8Array | null {
+  try {
+    const inflated = inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out: scratch() });
+    return inflated.length < scratch().length ? inflated.slice() : null;
+  } catch {
+    return null;
+  }
+}
 
 function inflateUpTo(bytes: Uint8Array, end: number): Uint8Array | null {
   const chunks: Uint8Array[] = [];
@@ -38,7 +51,9 @@ export function decodeStream(stream: PDFStream): Uint8Array {
   // pdf-lib would ignore a predictor, and give the wrong bytes.
   const hasPredictor = dictsAt(stream.dict, 'DecodeParms').some((each) => (numberAt(each, 'Predictor') ?? 1) > 1);
   if (hasPredictor) throw new AppError('damagedPdf');
-  if (filters.length === 1 && filters[0] === PDFName.FlateDecode) return inflateAsFarAsItGoes(contents);
+  if (filters.length === 1 && filters[0] === PDFName.FlateDecode) {
+    return inflateSmall(contents) ?? inflateAsFarAsItGoes(contents);
+  }
   return decodePDFRawStream(PDFRawStream.of(stream.dict, contents)).decode();
 }
 
