@@ -57,6 +57,15 @@ test('5,000 pages: scrolls, jumps, draws only what is near, and resumes after a 
   await touch(page, [200, 650, 200, 100]);
   await expect.poll(() => currentPage(page)).toBeGreaterThan(1);
 
+  // The handle shows only for a moment after the pages move.
+  await expect(async () => {
+    await page.mouse.move(370, 80);
+    await page.mouse.wheel(0, 100);
+    const { y } = await page.getByTestId('scroll-thumb').boundingBox({ timeout: 5000 });
+    await touch(page, [370, y + 24, 370, 600]);
+    expect(await currentPage(page)).toBeGreaterThan(2000);
+  }).toPass();
+
   await position(page).click();
   await field(page, 'Page number').fill('5001');
   await expect(page.getByRole('alert')).toHaveText('Enter a number from 1 to 5000.');

@@ -1,6 +1,6 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import { FIXED } from '@/constants/theme';
 import type { OpenDocument } from '@/services/documents/open-documents';
 import type { Picture } from '@/services/rendering/page-pictures';
@@ -13,6 +13,7 @@ import { usePalette } from '../palette';
 import { DrawnPicture } from './DrawnPicture';
 
 const MIN_WIDTH_FOR_WORDS = 160;
+const UNNOTICED_WAIT_MS = 400;
 
 interface PageImageProps {
   document: OpenDocument;
@@ -32,6 +33,16 @@ function useLatestOf(subject: string, picture: Picture | undefined): Picture | u
   if (picture === undefined) return latest.subject === subject ? latest.picture : undefined;
   if (latest.subject !== subject || latest.picture !== picture) setLatest({ subject, picture });
   return picture;
+}
+
+/** So that a slow page is not taken for a blank one. */
+function StillDrawing(): ReactNode {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), UNNOTICED_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow && <ActivityIndicator aria-hidden color={FIXED.selectionOnPaper} style={layout.fill} />;
 }
 
 function Undrawable({ page, width }: Pick<PageImageProps, 'page' | 'width'>): ReactNode {
@@ -67,6 +78,7 @@ export const PageImage = memo(function PageImage(props: PageImageProps): ReactNo
   const picture = useLatestOf(subject, drawn);
   return (
     <View style={[styles.paper, { width, height: (width * shape.height) / shape.width }]}>
+      {picture === undefined && !isOutOfView && !isThumbnail && <StillDrawing />}
       {picture === null && <Undrawable page={page} width={width} />}
       {picture && (
         <DrawnPicture

@@ -89,7 +89,8 @@ export const PageStrip = memo(function PageStrip({ document, page, onSelect, mar
       getItemLayout={(_, index) => ({ index, length: CELL_WIDTH, offset: index * CELL_WIDTH })}
       onLayout={() => list.current?.scrollToIndex({ index: page - 1, viewPosition: 0.5, animated: false })}
       initialScrollIndex={firstIndex}
-      initialNumToRender={cellsInView}
+      // The rest follow in batches, after the page above has been asked for.
+      initialNumToRender={1}
       maxToRenderPerBatch={4}
       windowSize={2}
       keyboardShouldPersistTaps="handled"

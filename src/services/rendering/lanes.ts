@@ -8,6 +8,9 @@ const EXTRA_WORKERS = 2;
 /** Each worker holds a copy of the file. */
 const MAX_COPIED_BYTES = 24 * MEGABYTE;
 const IDLE_MS = 2000;
+const PATIENCE_MS = 8000;
+
+export type DrawingEngine = Pick<Engine, 'run' | 'startWorker' | 'restart'>;
 
 /** A worker, as the queue sees it. */
 export interface Lane {
@@ -37,12 +40,27 @@ function drawOn(run: RunOperation, request: PictureRequest): Promise<string> {
   return run('drawPageForScreen', { ...request, allowsPng: true });
 }
 
-export function createLanes(engine: Pick<Engine, 'run' | 'startWorker'>, onNewLane: () => void): Lanes {
-  const lasting: Lane = {
+/** `abandon` is for a closed document. A page of it that never finishes would keep every other from opening. */
+function lastingLane(engine: DrawingEngine): Lane & { abandon(sessionId: number): void } {
+  const inHand = new Set<PictureRequest>();
+  return {
     load: 0,
     takes: () => true,
-    draw: (request) => drawOn(engine.run, request).catch(() => null),
+    draw(request) {
+      inHand.add(request);
+      return drawOn(engine.run, request)
+        .finally(() => inHand.delete(request))
+        .catch(() => null);
+    },
+    abandon(sessionId) {
+      const isStillDrawing = (): boolean => [...inHand].some((request) => request.sessionId === sessionId);
+      if (isStillDrawing()) setTimeout(() => isStillDrawing() && engine.restart(), PATIENCE_MS);
+    },
   };
+}
+
+export function createLanes(engine: DrawingEngine, onNewLane: () => void): Lanes {
+  const lasting = lastingLane(engine);
   const sources = new Map<number, Remote<PdfSource>>();
   let current: Extras | undefined;
 
@@ -84,6 +102,7 @@ export function createLanes(engine: Pick<Engine, 'run' | 'startWorker'>, onNewLa
       if (source.bytes.size <= MAX_COPIED_BYTES) sources.set(sessionId, source);
     },
     forget(sessionId) {
+      lasting.abandon(sessionId);
       sources.delete(sessionId);
       if (current?.sessionId === sessionId) end(current);
     },

@@ -1,7 +1,6 @@
 import { MEGABYTE } from '@/domain/limits';
 import type { PictureRequest } from '@/engine/render/screen';
-import type { Engine } from '../engine/client';
-import { createLanes, type Lane, type Lanes } from './lanes';
+import { createLanes, type DrawingEngine, type Lane, type Lanes } from './lanes';
 import { createPictureCache } from './picture-cache';
 
 /** In the order that pictures are drawn. */
@@ -43,7 +42,7 @@ function moreUrgent(earlier: Wish, later: Wish): Wish {
   return later.rank < earlier.rank ? later : earlier;
 }
 
-export function createPagePictures(engine: Pick<Engine, 'run' | 'startWorker'>): PagePictures {
+export function createPagePictures(engine: DrawingEngine): PagePictures {
   const cache = createPictureCache(CACHE_CHARACTERS);
   const wishes = new Set<Wish>();
   const inFlight = new Set<string>();

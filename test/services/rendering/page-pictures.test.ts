@@ -71,6 +71,19 @@ test('nothing of a closed document is kept, not even a picture that arrives late
   expect(pictures.cached(requestFor(1, 12))).toBe('picture 1');
 });
 
+test.each([
+  ['never finishes', () => new Promise(() => {}), 1],
+  ['finishes', () => new Promise((resolve) => setTimeout(resolve, 3000, 'picture')), 0],
+])('a closed document whose page %s restarts the engine only if it must', async (_, run, restarts) => {
+  const restart = vi.fn();
+  const pictures = createPagePictures({ run, restart });
+  pictures.want(requestFor(1), 'visible', () => {});
+  await vi.advanceTimersByTimeAsync(1);
+  pictures.forget(1);
+  await vi.runAllTimersAsync();
+  expect(restart).toHaveBeenCalledTimes(restarts);
+});
+
 test('a full cache drops what was used longest ago', () => {
   const cache = createPictureCache(10);
   cache.set('a', '1234');

@@ -46,5 +46,11 @@ const Mark = memo(function Mark({ match, isCurrent, width, height }: MarkProps):
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute', borderRadius: 2, backgroundColor: FIXED.match },
-  current: { backgroundColor: FIXED.currentMatch },
+  current: {
+    backgroundColor: FIXED.currentMatch,
+    outlineColor: FIXED.selectionOnPaper,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: 1,
+  },
 });
