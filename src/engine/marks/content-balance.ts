@@ -41,28 +41,33 @@ function skipTo(stops: Uint8Array, content: Uint8Array, start: number): number {
   return at;
 }
 
-function operatorAt(content: Uint8Array, start: number, end: number): string {
+/** The offset of the bracket that ends the string, and how many stay open if the content ends first. */
+function endOfString(content: Uint8Array, start: number): { end: number; unclosed: number } {
+  let unclosed = 0;
+  for (let at = start; at < content.length; at++) {
+    if (content[at] === ESCAPE) at++;
+    else if (content[at] === OPEN) unclosed++;
+    else if (content[at] === CLOSE && --unclosed === 0) return { end: at, unclosed };
+  }
+  return { end: content.length, unclosed };
+}
+
+/** Those that matter here have at most three letters. */
+function operatorAt(content: Uint8Array, start: number): string {
+  const limit = Math.min(content.length, start + 4);
   let operator = '';
-  if (end - start > 3 || (start > 0 && !PRECEDES_OPERATOR[content[start - 1]])) return operator;
-  for (let at = start; at < end; at++) operator += String.fromCharCode(content[at]);
+  for (let at = start; at < limit && !ENDS_OPERATOR[content[at]]; at++) operator += String.fromCharCode(content[at]);
   return operator;
 }
 
 export function balanceOf(content: Uint8Array): Balance {
   const strayRestores: number[] = [];
   let [brackets, texts, spans, states] = [0, 0, 0, 0];
-  for (let at = 0; at < content.length; at++) {
-    const byte = content[at];
-    if (brackets > 0) {
-      if (byte === ESCAPE) at++;
-      else if (byte === OPEN) brackets++;
-      else if (byte === CLOSE) brackets--;
-    } else if (!MAY_MATTER[byte]) continue;
-    else if (byte === OPEN) brackets = 1;
-    else if (byte === COMMENT) at = skipTo(ENDS_LINE, content, at);
-    else {
-      const end = skipTo(ENDS_OPERATOR, content, at);
-      const operator = operatorAt(content, at, end);
+  for (let at = skipTo(MAY_MATTER, content, 0); at < content.length; at = skipTo(MAY_MATTER, content, at + 1)) {
+    if (content[at] === OPEN) ({ end: at, unclosed: brackets } = endOfString(content, at));
+    else if (content[at] === COMMENT) at = skipTo(ENDS_LINE, content, at);
+    else if (at === 0 || PRECEDES_OPERATOR[content[at - 1]]) {
+      const operator = operatorAt(content, at);
       if (operator === 'q') states++;
       else if (operator === 'Q' && states > 0) states--;
       else if (operator === 'Q') strayRestores.push(at);
@@ -70,7 +75,7 @@ export function balanceOf(content: Uint8Array): Balance {
       else if (operator === 'ET') texts = 0;
       else if (operator === 'BDC' || operator === 'BMC') spans++;
       else if (operator === 'EMC' && spans > 0) spans--;
-      at = (operator === 'ID' ? endOfInlineImage(content, end) : end) - 1;
+      else if (operator === 'ID') at = endOfInlineImage(content, at + operator.length);
     }
   }
   const closers = ')'.repeat(brackets) + 'ET\n'.repeat(texts) + 'EMC\n'.repeat(spans) + 'Q\n'.repeat(states);

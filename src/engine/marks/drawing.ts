@@ -29,7 +29,7 @@ export function resourceName(context: PDFContext, { objectNumber }: PDFRef): str
 
 /** PDF has no exponents. */
 export function operands(...numbers: number[]): string {
-  return numbers.map((number) => Number(number.toFixed(6))).join(' ');
+  return numbers.map((number) => Math.round(number * 1e6) / 1e6).join(' ');
 }
 
 export function operatorsOf(context: PDFContext, drawings: Drawing[]): string {

@@ -9,8 +9,8 @@ import { addGroup, addXObject, operatorsOf, xObjectsOf, type Mark } from './draw
 import { numbersAt, rectAt } from './lookups';
 import { outlinedShape } from './shapes';
 
-/** A highlight lets the page through, and readers move and scale the other two as they please. */
-const LEFT_ALONE = ['Highlight', 'Text', 'Popup'];
+/** The first two let the page through, and readers move and scale the others as they please. */
+const LEFT_ALONE = ['Link', 'Highlight', 'Text', 'Popup'];
 const FILLS_AN_AREA = /(^|\s)([fFbB]\*?|Do|sh|EI)(\s|$)/;
 
 /** Most fields are only letters and a border, which hide nothing. */
@@ -62,8 +62,9 @@ function raiseOver(annotation: PDFDict, subtype: string, rect: Rect, marks: Mark
 export function raiseOverAnnotations(page: PDFDict, marks: Mark[]): void {
   for (const annotation of dictsAt(page, 'Annots')) {
     const subtype = nameAt(annotation, 'Subtype') ?? '';
+    if (LEFT_ALONE.includes(subtype)) continue;
     const rect = rectAt(annotation, 'Rect');
-    if (!rect || LEFT_ALONE.includes(subtype) || !isShown(annotation)) continue;
+    if (!rect || !isShown(annotation)) continue;
     const beneath = marks.filter(({ area }) => intersection(area, rect));
     if (beneath.length > 0) raiseOver(annotation, subtype, rect, beneath);
   }

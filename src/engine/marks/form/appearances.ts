@@ -1,4 +1,4 @@
-import { PDFBool, PDFDict, PDFName, PDFStream, type PDFDocument } from 'pdf-lib';
+import { PDFBool, PDFDict, PDFName, PDFStream, type PDFDocument, type PDFObject } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
 import { once } from '@/domain/once';
 import { TICK } from '@/domain/placement';
@@ -47,10 +47,14 @@ function drawsLetters({ dict }: Widget): boolean {
   return Boolean(appearance) && ['Tj', 'TJ', 'Do'].some((operator) => !content || includesAscii(content, operator));
 }
 
+function ownAppearance({ dict }: Widget, state: PDFName): PDFObject | undefined {
+  const states = normalAppearances(dict);
+  return states instanceof PDFDict && states.lookup(state) instanceof PDFStream ? states.get(state) : undefined;
+}
+
 /** Whether the file leaves it to each reader to draw this widget. */
 function isLeftToReaders(doc: PDFDocument, widget: Widget): boolean {
-  const normal = normalAppearances(widget.dict);
-  if (isToggle(widget)) return !(normal instanceof PDFDict && normal.lookup(onStateOf(widget)) instanceof PDFStream);
+  if (isToggle(widget)) return !ownAppearance(widget, onStateOf(widget)) || !ownAppearance(widget, OFF);
   const holdsText = widget.kind === 'text' || widget.kind === 'list';
   return !currentAppearance(widget.dict) || (holdsText && acroFormOf(doc)?.lookup(NEED_APPEARANCES) === PDFBool.True);
 }
@@ -60,10 +64,10 @@ function redraw(pen: Pen, widget: Widget, rect: Rect, isRequired: boolean): void
   const text = tidy(shownText(widget));
   if (!isRequired && missingCharacters(pen.typeface, text).length > 0) return;
   requireLetters(pen.typeface, text);
-  const appearance = drawField(pen, widget, rect, text);
-  if (!isToggle(widget)) return setNormalAppearances(dict, appearance);
-  const states = dict.context.obj({ Off: drawField(pen, widget, rect, '') });
-  states.set(onStateOf(widget), appearance);
+  if (!isToggle(widget)) return setNormalAppearances(dict, drawField(pen, widget, rect, text));
+  const on = onStateOf(widget);
+  const states = dict.context.obj({ Off: ownAppearance(widget, OFF) ?? drawField(pen, widget, rect, '') });
+  states.set(on, ownAppearance(widget, on) ?? drawField(pen, widget, rect, text));
   setNormalAppearances(dict, states);
 }
 

@@ -2,6 +2,7 @@ import type { PDFRef } from 'pdf-lib';
 import { clamp, toQuarterTurn, type Size } from '@/domain/geometry';
 import { rotation } from '@/domain/matrix';
 import { dictAt, numberAt, textAt } from '@/engine/pdf/objects';
+import { currentAppearance } from '../annotations';
 import { addXObject, operands } from '../drawing';
 import { textWidth, type Pen } from '../lettering';
 import { inherited, numbersAt } from '../lookups';
@@ -14,6 +15,12 @@ const FILL_COLOR = /(?:^|\s)(?:(?:[\d.]+\s+){4}k|(?:[\d.]+\s+){3}rg|[\d.]+\s+g)\
 
 function combCellsOf(widget: Widget): number | undefined {
   return widget.kind === 'text' && hasFlag(widget, 'comb') ? maxLengthOf(widget) : undefined;
+}
+
+/** Some writers turn a field's appearance, and do not say so in its settings. */
+function turnOfAppearance({ dict }: Widget): number {
+  const [cos = 1, sin = 0] = numbersAt(currentAppearance(dict)?.dict, 'Matrix');
+  return (Math.atan2(sin, cos) * 180) / Math.PI;
 }
 
 function layOut(widget: Widget, box: TextBox, text: string): FieldText {
@@ -52,7 +59,7 @@ function textOperators(
 export function drawField(pen: Pen, widget: Widget, { width, height }: Size, text: string): PDFRef {
   const { dict, kind } = widget;
   const look = dictAt(dict, 'MK');
-  const turn = toQuarterTurn(numberAt(look, 'R') ?? 0);
+  const turn = toQuarterTurn(numberAt(look, 'R') ?? turnOfAppearance(widget));
   const size = turn % 180 === 0 ? { width, height } : { width: height, height: width };
   const border = numbersAt(look, 'BC');
   const shape = outlinedShape(dict, size, {
