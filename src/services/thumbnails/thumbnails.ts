@@ -18,7 +18,16 @@ function thumbnailPath({ id, filePath }: DocumentRecord): string {
   return `${FOLDERS.derived}/${id}/thumbnail.${parseDocumentPath(filePath)?.revision}.jpg`;
 }
 
-export function createThumbnails({ files, engine, library }: Runtime): FindThumbnail {
+/** A job needs the memory, and the channel to the engine, more than a thumbnail does. */
+async function untilIdle({ active }: Runtime['jobs']): Promise<void> {
+  while (Object.keys(active.getState()).length > 0) {
+    await new Promise((resolve) => {
+      const stop: () => void = active.subscribe(() => resolve(stop()));
+    });
+  }
+}
+
+export function createThumbnails({ files, engine, library, jobs }: Runtime): FindThumbnail {
   const inTurn = pLimit(1);
   // A worker of their own, so that a slow page never holds up the viewer or the camera.
   let worker: EngineWorker | undefined;
@@ -59,6 +68,7 @@ export function createThumbnails({ files, engine, library }: Runtime): FindThumb
   }
 
   async function make(document: DocumentRecord, path: string, signal?: AbortSignal): Promise<boolean> {
+    await untilIdle(jobs);
     throwIfCancelled(signal);
     if (await files.size(path)) return true;
     clearTimeout(idleTimer);

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createThumbnails } from '@/services/thumbnails/thumbnails';
 import { makePdf } from '../../support/make-pdf';
@@ -46,6 +47,13 @@ test('nothing is drawn for a document that needs a password, or that has scrolle
   expect(await find({ ...document, needsPassword: true })).toBeNull();
   await expect(find(document, AbortSignal.abort())).rejects.toThrow('cancelled');
   expect(widths).toEqual([]);
+});
+
+test('a thumbnail waits for a running job', async () => {
+  const { jobs, document, find, widths } = await setUp();
+  const { outcome } = jobs.start({ work: () => setTimeout(200).then(() => widths.length) });
+  expect(await find(document)).not.toBeNull();
+  expect((await outcome).result).toBe(0);
 });
 
 const RACES = {

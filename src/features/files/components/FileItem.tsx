@@ -52,5 +52,7 @@ export const FileItem = memo(function FileItem(props: FileItemProps): ReactNode 
   };
   const item = { document, onLongPress: toggle, ...(isChosen === undefined ? resting : selecting) };
   if (isTile) return <DocumentTile {...item} />;
-  return <DocumentRow {...item} detail={snippet ? <Snippet text={snippet} page={page} query={query} /> : null} />;
+  if (!snippet) return <DocumentRow {...item} />;
+  const detail = <Snippet text={snippet} page={page} query={query} />;
+  return <DocumentRow {...item} detail={detail} accessibilityHint={snippet} />;
 });

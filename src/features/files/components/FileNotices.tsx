@@ -49,7 +49,7 @@ export function FileNotices({
             icon="arrow-right"
             color="caution"
             label={t('notices.resumeScan')}
-            onPress={() => routes.navigate(isCard ? 'idCard' : 'scan')}
+            onPress={() => routes.navigate(isCard ? 'idCard' : 'scan', { resumes: true })}
           />
         </Notice>
       )}
