@@ -1,6 +1,6 @@
 import { PDFDocument, PDFName, PDFObjectCopier, type PDFRawStream } from 'pdf-lib';
 import type { Size } from '@/domain/geometry';
-import { appendPage } from '../convert/append-page';
+import { appendPage } from '../pdf/append-page';
 import { colorSpaceFor } from '../images/color-space';
 import { savePdf } from '../pdf/save';
 import { withPage, withPdfium } from '../pdfium/document';

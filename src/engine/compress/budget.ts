@@ -4,6 +4,7 @@ import { replaceStream } from './duplicates';
 import { encodeAt, estimateAt } from './encode';
 import { levelAt, RUNGS, UNTOUCHED, interpolate } from './ladder';
 import { withJpeg, type Picture } from './picture';
+import { isBadlyDeflated } from './repack';
 
 /** A picture, where it stands on the ladder, and what the other steps would cost. */
 export interface Plan {
@@ -41,13 +42,18 @@ function costsAfter(plans: Plan[]): number[][] {
   return reversed.reverse();
 }
 
+async function estimateRungs({ inches }: Picture, bitmap: Bitmap): Promise<number[]> {
+  const sizes: number[] = [];
+  for (const rung of RUNGS) sizes.push(await estimateAt(rung, bitmap, inches));
+  return sizes;
+}
+
 export async function planFor(picture: Picture): Promise<Plan> {
-  const estimates = await withBitmap(picture.stream, async (bitmap) => {
-    const sizes: number[] = [];
-    for (const rung of RUNGS) sizes.push(await estimateAt(rung, bitmap, picture.inches));
-    return sizes;
-  });
-  return { picture, estimates, step: UNTOUCHED, bytes: picture.stream.contents.length };
+  const { stream } = picture;
+  const estimates = isBadlyDeflated(stream)
+    ? null
+    : await withBitmap(stream, (bitmap) => estimateRungs(picture, bitmap));
+  return { picture, estimates, step: UNTOUCHED, bytes: stream.contents.length };
 }
 
 /** Puts the picture into the document as it is at `step`, and corrects its estimates by what that really took. */
@@ -72,7 +78,7 @@ async function settle(plan: Plan, laterCosts: number[], budget: number): Promise
     plan.step > 0 && plan.bytes + laterCosts[Math.max(0, plan.step - STEP_TOLERANCE)] > budget;
   const aim = fairStep();
   // At the floor every byte counts, so an estimate that promises no gain is put to the test.
-  if (aim === plan.step || (aim > 0 && costsOf(plan)[aim] === plan.bytes)) return;
+  if (!plan.estimates || aim === plan.step || (aim > 0 && costsOf(plan)[aim] === plan.bytes)) return;
   await withBitmap(plan.picture.stream, async (bitmap) => {
     await moveTo(aim, plan, bitmap);
     if (fairStep() > plan.step + STEP_TOLERANCE) await moveTo(fairStep(), plan, bitmap);

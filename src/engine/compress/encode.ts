@@ -1,7 +1,7 @@
 import { clamp, type Rect, type Size } from '@/domain/geometry';
 import { encodeJpeg } from '../images/codecs';
 import type { Bitmap } from './bitmap';
-import { sizeAt, type Level } from './ladder';
+import { qualityFor, sizeAt, type Level } from './ladder';
 import type { Jpeg } from './picture';
 import { shrinkInto } from './shrink';
 
@@ -31,7 +31,7 @@ function encodeWindows(bitmap: Bitmap, size: Size, windows: Rect[], quality: num
 
 export async function encodeAt({ dpi, quality }: Level, bitmap: Bitmap, inches: Size): Promise<Jpeg> {
   const size = sizeAt(dpi, bitmap, inches);
-  const bytes = await encodeWindows(bitmap, size, [{ x: 0, y: 0, ...size }], quality);
+  const bytes = await encodeWindows(bitmap, size, [{ x: 0, y: 0, ...size }], qualityFor(quality, bitmap, inches));
   return { ...size, bytes, isGray: bitmap.bytesPerPixel === 1 };
 }
 
@@ -47,6 +47,6 @@ export async function estimateAt({ dpi, quality }: Level, bitmap: Bitmap, inches
     width,
     height,
   }));
-  const sample = await encodeWindows(bitmap, size, tiles, quality);
+  const sample = await encodeWindows(bitmap, size, tiles, qualityFor(quality, bitmap, inches));
   return HEADER_BYTES + (Math.max(0, sample.length - HEADER_BYTES) * tilesInAll) / count;
 }

@@ -33,11 +33,18 @@ export function levelAt(step: number): Level {
       step,
       RUNGS.map((rung) => rung[key]),
     );
-  return { dpi: between('dpi'), quality: Math.round(between('quality')) };
+  return { dpi: between('dpi'), quality: between('quality') };
 }
 
 /** The pixels that a picture keeps at `dpi`, given its size on the page in inches. It is never enlarged. */
 export function sizeAt(dpi: number, pixels: Size, inches: Size): Size {
   const kept = (side: keyof Size): number => Math.min(pixels[side], Math.ceil(inches[side] * dpi) || 1);
   return { width: kept('width'), height: kept('height') };
+}
+
+/** A picture that is coarser than the floor to begin with has less to spare, and loses less in proportion. */
+export function qualityFor(quality: number, pixels: Size, inches: Size): number {
+  const fineness = Math.min(1, pixels.width / inches.width / RUNGS[0].dpi);
+  const best = RUNGS[RUNGS.length - 1].quality;
+  return Math.round(best - (best - quality) * fineness);
 }

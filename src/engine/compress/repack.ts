@@ -1,12 +1,28 @@
-import { zlibSync } from 'fflate';
+import { Unzlib, zlibSync } from 'fflate';
 import { PDFName, PDFRawStream } from 'pdf-lib';
+import { ignore } from '@/domain/ignore';
 import { itemsAt, nameAt, setEntries, valueAt } from '../pdf/objects';
 import { decodeStream } from '../pdf/streams';
 
 const WEAK_FILTERS = ['ASCIIHexDecode', 'ASCII85Decode', 'RunLengthDecode', 'LZWDecode'];
+const INFLATE_CHUNK_BYTES = 64 * 1024;
 
 export function filtersOf({ dict }: PDFRawStream): string[] {
   return itemsAt(dict, 'Filter').map((name) => String(name).slice(1));
+}
+
+/** PDFium would fill in what is lost with black, where other readers leave the paper bare. */
+export function isBadlyDeflated(stream: PDFRawStream): boolean {
+  if (filtersOf(stream)[0] !== 'FlateDecode') return false;
+  const inflater = new Unzlib(ignore);
+  try {
+    for (let at = 0; at < stream.contents.length; at += INFLATE_CHUNK_BYTES) {
+      inflater.push(stream.contents.subarray(at, at + INFLATE_CHUNK_BYTES));
+    }
+    return false;
+  } catch {
+    return true;
+  }
 }
 
 function isLooselyPacked(stream: PDFRawStream): boolean {

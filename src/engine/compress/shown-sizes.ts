@@ -1,6 +1,6 @@
 import { clamp, PAPER_POINTS, POINTS_PER_INCH, type Size } from '@/domain/geometry';
 import { chain, scaling, type Matrix } from '@/domain/matrix';
-import { withPage, type PdfiumDocument } from '../pdfium/document';
+import type { PdfiumDocument } from '../pdfium/document';
 import { withMemory, type Pdfium } from '../pdfium/runtime';
 import { displayedPageSize } from '../render/sessions';
 
@@ -51,11 +51,13 @@ export function measureImages(document: PdfiumDocument): ShownSizes {
     const { width, height } = displayedPageSize(document, page);
     // A reader enlarges a small page to fill the screen.
     const toInches = scaling(Math.max(1, PAPER_POINTS.a4.height / Math.max(width, height)) / POINTS_PER_INCH);
-    withPage(document, page, (handle) => {
-      const count = api.FPDFPage_CountObjects(handle);
-      for (let index = 0; index < count; index++)
-        noteImages(api, api.FPDFPage_GetObject(handle, index), toInches, sizes);
-    });
+    const handle = api.FPDF_LoadPage(document.handle, page - 1);
+    // A page that cannot be read shows no images, and is no reason to refuse the others.
+    const count = handle ? api.FPDFPage_CountObjects(handle) : 0;
+    for (let index = 0; index < count; index++) {
+      noteImages(api, api.FPDFPage_GetObject(handle, index), toInches, sizes);
+    }
+    api.FPDF_ClosePage(handle);
   }
   return sizes;
 }

@@ -8,7 +8,7 @@ import { imageTypeOf } from '../images/header';
 import { checkPageCount } from '../pdf/checks';
 import { savePdf } from '../pdf/save';
 import type { ReportProgress, SavedPdf } from '../types';
-import { appendPage } from './append-page';
+import { appendPage } from '../pdf/append-page';
 
 export interface ImagesToPdfOptions {
   pageSize: PageSizeName;

@@ -2,6 +2,7 @@ import { POINTS_PER_INCH, type Size } from '@/domain/geometry';
 import { encodeJpeg, encodePng, type JpegOptions } from '../images/codecs';
 import { jpegWithDpi, pngWithDpi } from '../images/resolution';
 import { drawPage } from '../render/draw-page';
+import { encodePaperPng } from '../render/paper-png';
 import { displayedPageSize, documentOf } from '../render/sessions';
 
 export interface PageImageOptions {
@@ -37,6 +38,8 @@ export async function pageToImage({ sessionId, page, format, dpi: wantedDpi }: P
   const dpi = Math.min(wantedDpi, highestDpi(size));
   const pixels = drawPage(document, page, (size.width * dpi) / POINTS_PER_INCH);
   const bytes =
-    format === 'png' ? pngWithDpi(await encodePng(pixels), dpi) : jpegWithDpi(await encodeJpeg(pixels, JPEG), dpi);
+    format === 'png'
+      ? pngWithDpi(encodePaperPng(pixels) ?? (await encodePng(pixels)), dpi)
+      : jpegWithDpi(await encodeJpeg(pixels, JPEG), dpi);
   return { bytes, isReduced: dpi < wantedDpi };
 }

@@ -9,14 +9,17 @@ export type TextSource = string | Uint8Array;
 const LINE_END = /\r(?:\r?\n)?|[\v\u0085\u2028\u2029]/g;
 /** Byte-order marks, soft hyphens, joiners and the like, and control codes but for tab, line feed and form feed. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x9f]/gu;
+/** The colour and cursor codes in a terminal's saved output. */
+const TERMINAL_CODE = /\x1b\[[\d;:?]{0,40}[A-Za-z]/g;
+/** UTF-32, and UTF-16 with no mark, can decode without an error, leaving each letter's high byte beside it. */
+const SPLIT_CHARACTERS = /[\0-\x04][^\0-\x04][\0-\x04]/;
 
 function decode(bytes: Uint8Array): Promise<string> {
   checkFileSize(bytes.length, LIMITS.textBytes);
   const encoding = getBOMEncoding(bytes) ?? 'utf-8';
   const decodeStrictly = (): string => {
     const text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
-    // UTF-32, and UTF-16 with no mark, can decode without an error, into the wrong letters among NULs.
-    if (text.includes('\0')) throw new AppError('textEncoding');
+    if (SPLIT_CHARACTERS.test(text)) throw new AppError('textEncoding');
     return text;
   };
   return failingAs('textEncoding', decodeStrictly, { encoding: encoding.toUpperCase() });
@@ -25,7 +28,7 @@ function decode(bytes: Uint8Array): Promise<string> {
 /** The text with its accents composed, one kind of line end, and nothing invisible but spacing. */
 export async function readPlainText(source: TextSource): Promise<string> {
   const raw = typeof source === 'string' ? source : await decode(source);
-  const text = raw.replace(LINE_END, '\n').replace(INVISIBLE, '').normalize('NFC').trimEnd();
+  const text = raw.replace(LINE_END, '\n').replace(TERMINAL_CODE, '').replace(INVISIBLE, '').normalize('NFC').trimEnd();
   if (text === '') throw new AppError('emptyText');
   return text;
 }

@@ -4,7 +4,7 @@ import { PAPER_POINTS } from '@/domain/geometry';
 import { embedFont } from '../pdf/fonts';
 import { savePdf } from '../pdf/save';
 import type { ReportProgress, SavedPdf } from '../types';
-import { appendPage } from './append-page';
+import { appendPage } from '../pdf/append-page';
 import { glyphTableFor } from './glyph-table';
 import { readPlainText, type TextSource } from './plain-text';
 import { textContent } from './text-content';

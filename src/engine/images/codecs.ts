@@ -6,7 +6,8 @@ import { failingAs } from '@/domain/errors';
 import { once } from '@/domain/once';
 import { loadWasm } from '../assets';
 import type { Pixels } from '../types';
-import { readImageHeader } from './header';
+import { decodeCmykJpeg } from './decode-cmyk';
+import { readImageHeader, type ImageHeader } from './header';
 import { checkPixelCount } from './limit';
 import { turnUpright } from './orientation';
 
@@ -19,16 +20,19 @@ const startJpegEncoder = once(async () => initJpegEncoder({ module: await loadWa
 const startPngDecoder = once(async () => initPngDecoder({ module: await loadWasm('png') }));
 const startPngEncoder = once(async () => initPngEncoder({ module: await loadWasm('png') }));
 
+function decodeAsStored(bytes: Uint8Array, header: ImageHeader): Promise<Pixels> {
+  if (header.type === 'jpeg' && header.channels === 4) return decodeCmykJpeg(bytes, header);
+  const { buffer } = new Uint8Array(bytes);
+  if (header.type === 'png') return startPngDecoder().then(() => decodePngBuffer(buffer));
+  return startJpegDecoder().then(() => decodeJpegBuffer(buffer));
+}
+
 /** The picture, upright. One that is too large to hold is refused from its header. */
 export function decodeImage(bytes: Uint8Array): Promise<Pixels> {
   return failingAs('damagedImage', async () => {
     const header = readImageHeader(bytes);
     checkPixelCount(header);
-    const { buffer } = new Uint8Array(bytes);
-    const [start, decode] =
-      header.type === 'png' ? [startPngDecoder, decodePngBuffer] : [startJpegDecoder, decodeJpegBuffer];
-    await start();
-    return turnUpright(await decode(buffer), header);
+    return turnUpright(await decodeAsStored(bytes, header), header);
   });
 }
 

@@ -43,10 +43,18 @@ function findMarker(bytes: Uint8Array, from: number): number {
   return bytes.length;
 }
 
+/** Tables, another scan, a note or the end. Anything else is damage, or foreign data after a missing end. */
+function mayFollowScan(marker: number): boolean {
+  return [0xc4, 0xcc, 0xfe].includes(marker) || (marker >= MARKER.endOfImage && marker <= 0xef);
+}
+
 /** The segments of the first picture in the file. Cameras append other pictures and videos after it. */
 export function* jpegSegments(bytes: Uint8Array): Generator<JpegSegment> {
+  let hasScan = false;
   for (let start = findMarker(bytes, 0); start < bytes.length;) {
     const marker = bytes[start + 1];
+    if (hasScan && !mayFollowScan(marker)) return;
+    hasScan ||= marker === MARKER.startOfScan;
     const hasLength = marker !== MARKER.startOfImage && marker !== MARKER.endOfImage;
     const end = start + 2 + (hasLength ? (bytes[start + 2] << 8) | bytes[start + 3] : 0);
     const next = marker === MARKER.endOfImage ? bytes.length : findMarker(bytes, end);

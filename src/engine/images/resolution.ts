@@ -1,18 +1,10 @@
+import { crc32 } from '@exodus/bytes/crc.js';
 import { joinBytes } from '../pdf/bytes';
 
 const INCHES_PER_METRE = 1 / 0.0254;
 /** Where our encoders' first segment or chunk puts it: JFIF's density unit, and the end of IHDR. */
 const JFIF_UNIT_OFFSET = 13;
 const IHDR_END = 33;
-
-function crc32(bytes: Uint8Array): number {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-  }
-  return ~crc >>> 0;
-}
 
 // With its resolution noted, a picture prints at true size and passes the upload forms that check for one.
 

@@ -16,11 +16,6 @@ export function isOpaque({ data }: Pixels): boolean {
   return true;
 }
 
-export function isGray({ data }: Pixels): boolean {
-  for (let at = 0; at < data.length; at += 4) if (data[at] !== data[at + 1] || data[at] !== data[at + 2]) return false;
-  return true;
-}
-
 /** Rows as PNG writes them, each as its difference from the row above, which deflates better and faster. */
 export function predictedRows({ data, width, height }: Pixels, { first, count }: Channels): Uint8Array {
   const rows = new Uint8Array(height * (1 + width * count));

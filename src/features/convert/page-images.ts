@@ -3,9 +3,8 @@ import { AppError, failingAs } from '@/domain/errors';
 import { fileNameOf } from '@/domain/file-names';
 import { LIMITS, MEGABYTE } from '@/domain/limits';
 import type { PageImageOptions } from '@/engine/convert/page-to-image';
-import type { FileStore } from '@/services/contracts/file-store';
 import type { OpenDocument } from '@/services/documents/open-documents';
-import type { Job } from '@/services/jobs/job';
+import type { Job, JobTools } from '@/services/jobs/job';
 import { requireFreeSpace } from '@/services/storage/checks';
 import { FOLDERS } from '@/services/storage/paths';
 
@@ -37,7 +36,12 @@ function imageNameOf({ document: { record }, format }: PageImagesRequest, page: 
   return fileNameOf(record.name, `-${String(page).padStart(String(record.pageCount).length, '0')}.${format}`);
 }
 
-async function writePages(job: Job, files: FileStore, folder: string, request: PageImagesRequest): Promise<PageImages> {
+async function writePages(
+  job: Job,
+  { files, engine }: JobTools,
+  folder: string,
+  request: PageImagesRequest,
+): Promise<PageImages> {
   const { document, pages, format, dpi } = request;
   const { sessionId } = await job.run('openSession', { source: document.source });
   const made: PageImages = { paths: [], mimeType: MIME_TYPES[format], sizeBytes: 0, reducedCount: 0 };
@@ -52,7 +56,7 @@ async function writePages(job: Job, files: FileStore, folder: string, request: P
       checkedBytes = made.sizeBytes;
     }
     const path = `${folder}/${imageNameOf(request, page)}`;
-    await files.move(await job.stage(bytes), path);
+    await engine.downloadFile(bytes, path, { signal: job.signal });
     job.release(bytes);
     made.paths.push(path);
   }
@@ -60,12 +64,12 @@ async function writePages(job: Job, files: FileStore, folder: string, request: P
 }
 
 /** Draws one page at a time into the document's shared folder, which Protect and Delete erase. */
-export async function makePageImages(job: Job, files: FileStore, request: PageImagesRequest): Promise<PageImages> {
+export async function makePageImages(job: Job, tools: JobTools, request: PageImagesRequest): Promise<PageImages> {
   const limit = pageLimitAt(request.dpi);
   if (request.pages.length > limit) throw new AppError('tooManyPages', { limit });
   const folder = `${FOLDERS.shared}/${request.document.record.id}/${uuid()}`;
   try {
-    return await failingAs('storageFailed', () => writePages(job, files, folder, request));
+    return await failingAs('storageFailed', () => writePages(job, tools, folder, request));
   } catch (error) {
     job.removeAfterwards(folder);
     throw error;

@@ -84,6 +84,8 @@ test.each(
     'an image keyed by colour': (context) => flateImage(context, rgbAt, { Mask: [200, 255, 0, 60, 0, 60] }, 200),
     'a chart that JPEG would enlarge': (context) =>
       flateImage(context, (x, y) => QUARTERS[Math.floor(x * 397 + y * 611) % 4], {}, 1200),
+    'a damaged deflated image': (context) =>
+      context.register(context.stream(samples(noiseAt, 200), imageEntries({ Filter: 'FlateDecode' }))),
     'a damaged JPEG': (context) =>
       context.register(context.stream(samples(noiseAt, 200), imageEntries({ Filter: 'DCTDecode' }))),
   }),
@@ -119,4 +121,24 @@ test('an image keeps the resolution of its largest use, also within a form', asy
 test('an image that is over the pixel limit and the size limit is refused unread', async () => {
   const bytes = await pdfWith((context) => [[flateImage(context, noiseAt, { Width: 30_000, Height: 30_000 })]]);
   await expect(smallest(bytes)).rejects.toMatchObject({ code: 'imageTooLarge' });
+});
+
+test('a page that cannot be read does not stop the others from shrinking', async () => {
+  const bytes = await pdfWith((context) => {
+    const kids = context.lookup(context.trailerInfo.Root).Pages().Kids();
+    kids.set(1, context.register(context.obj(7)));
+    return [[jpegImage(context, 3)]];
+  }, 2);
+  const fitted = await smallest(bytes);
+  expect(fitted.length).toBeLessThan(bytes.length / 3);
+  expect(pageTexts(fitted)).toEqual(['Page 1', '']);
+});
+
+test('a picture that is coarse already keeps its pixels and its fine detail', async () => {
+  const bytes = await pdfWith((context) => [[flateImage(context, () => [random.between(90, 160)], GRAY, 120)]]);
+  const fitted = await smallest(bytes);
+  expect(String(pictureOn(fitted).get('Filter'))).toBe('/DCTDecode');
+  const [before, after] = [bytes, fitted].map((pdf) => Buffer.from(pictureOn(pdf).readStream().asUint8Array()));
+  expect(after.length).toBe(before.length);
+  expect(after.reduce((sum, value, at) => sum + Math.abs(value - before[at]), 0) / after.length).toBeLessThan(10);
 });

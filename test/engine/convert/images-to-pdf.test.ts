@@ -120,6 +120,7 @@ test.each([
   ['unsupportedImage', 'HEIC', Buffer.from('\0\0\0\x18ftypheic')],
   ['emptyFile', 'empty', Buffer.alloc(0)],
   ['damagedImage', 'half a JPEG', makeJpeg().subarray(0, -60)],
+  ['damagedImage', 'half a JPEG and then another', Buffer.concat([makeJpeg().subarray(0, -60), makeJpeg()])],
   ['damagedImage', 'half a PNG', makePng().subarray(0, -60)],
 ])('fails as %s, with its name, on a file that is %s', async (code, _, bytes) => {
   await expect(convert([makeJpeg(), bytes])).rejects.toMatchObject({ code, details: { name: 'photo 2' } });

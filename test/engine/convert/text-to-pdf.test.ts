@@ -56,6 +56,8 @@ test.each([
   ['UTF-16BE', Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16()],
   ['decomposed accents', Buffer.from(CLEAN.normalize('NFD'))],
   ['trailing spaces and lines', Buffer.from(CLEAN.replaceAll('\n', `${' '.repeat(300)}\n`) + '\n'.repeat(99))],
+  ['terminal colours', Buffer.from(`\x1b[1;32m${CLEAN}\x1b[0m`)],
+  ['a stray NUL and padding', Buffer.from(`${CLEAN.replace(':', '\0:')}\0\0\0\0`)],
   ['a DOS end-of-file mark', Buffer.from(`${CLEAN}\r\n\x1a`)],
 ])('a file with %s looks like the clean one', async (_, bytes) => {
   const [got, want] = [await pdfOf(bytes), await pdfOf(CLEAN)];
@@ -110,6 +112,7 @@ test('characters that the font lacks are named once, and drawn as boxes', async 
 test.each([
   ['Windows-1252', Buffer.from('Größe', 'latin1'), { code: 'textEncoding', details: { encoding: 'UTF-8' } }],
   ['UTF-16 with no mark', Buffer.from('plain', 'utf16le'), { code: 'textEncoding' }],
+  ['Russian UTF-16 with no mark', Buffer.from('договор', 'utf16le'), { code: 'textEncoding' }],
   ['cut UTF-16', Buffer.from('\ufeffab', 'utf16le').subarray(0, 5), { details: { encoding: 'UTF-16LE' } }],
   ['only spacing', Buffer.from('\ufeff \r\n\t'), { code: 'emptyText' }],
   ['over 10 MB', Buffer.alloc(10_000_001, 'a'), { code: 'fileTooLarge', details: { limit: 10 } }],

@@ -30,6 +30,12 @@ describe('decodeImage', () => {
     }
   });
 
+  test('gives the colours of a CMYK JPEG', async () => {
+    const { data, ...size } = await decodeImage(withExif(makeJpeg({ channels: 4 }), { orientation: 8 }));
+    expect(size).toEqual({ width: 64, height: 96 });
+    expect(quartersOf({ ...size, data: data.filter((_, at) => at % 4 < 3) }, 45)).toEqual(SHOWN_QUARTERS[8]);
+  });
+
   test('refuses more than 65 megapixels from the header alone', async () => {
     const jpeg = Buffer.concat([Buffer.of(0xff, 0xd8), jpegSegment(0xc0, [8, 0x20, 0, 0x20, 0, 3])]);
     for (const file of [jpeg, makePng({ declared: [60_000, 60_000] })]) {

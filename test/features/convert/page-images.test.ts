@@ -14,7 +14,7 @@ async function setUp(pdf) {
   const { document } = await runtime.openDocuments.acquire(record);
   const start = (options) =>
     runtime.jobs.start({
-      work: (job) => makePageImages(job, runtime.files, { document, pages: [1], format: 'jpg', dpi: 72, ...options }),
+      work: (job) => makePageImages(job, runtime, { document, pages: [1], format: 'jpg', dpi: 72, ...options }),
     });
   return { files: runtime.files, record, start };
 }
@@ -50,11 +50,11 @@ test('more than 100 pages are refused at 300 DPI only', async () => {
 
 test.each(['cancelled', 'failed'])('a job that is %s halfway leaves no image', async (phase) => {
   const { files, record, start } = await setUp({ pages: 4 });
-  const { move } = files;
+  const { appendBase64 } = files;
   const started = start({ pages: [1, 2, 3, 4] });
-  files.move = async (from, to) => {
-    await move(from, to);
-    if (!to.endsWith('-2.jpg')) return;
+  files.appendBase64 = async (path, base64) => {
+    await appendBase64(path, base64);
+    if (!path.endsWith('-2.jpg')) return;
     if (phase === 'failed') throw new Error('No space left on device');
     started.cancel();
   };

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/services/navigation';
 import { usePreferences } from '@/services/preferences';
 import { AddImages } from '../components/AddImages';
 import { ImageCell, imageCellHeight } from '../components/ImageCell';
+import { PageSizeSetting } from '../components/PageSizeSetting';
 import { Setting } from '../components/Setting';
 import { convertImages, totalBytes } from '../convert-images';
 import { useImageList, type ImageList } from '../hooks/use-image-list';
@@ -94,12 +95,7 @@ export function ImagesToPdfScreen({ route }: ScreenProps<'imagesToPdf'>): ReactN
       <ImageGrid list={list}>
         <Card>
           <NameField value={name} onChangeText={setName} />
-          <Setting
-            label={t('pageSize')}
-            choices={PAGE_SIZES.map((value) => ({ value, label: t(`common:pageSizes.${value}`) }))}
-            value={pageSize}
-            onChange={setPageSize}
-          />
+          <PageSizeSetting sizes={PAGE_SIZES} value={pageSize} onChange={setPageSize} />
           <Setting
             label={t('images.margin')}
             choices={MARGINS.map((each) => ({ value: each.points, label: t(`images.margins.${each.name}`) }))}

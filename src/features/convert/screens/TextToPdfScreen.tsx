@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/services/navigation';
 import { MIME_TYPES, pickFiles } from '@/services/pickers';
 import { usePreferences } from '@/services/preferences';
 import { MissingCharactersDialog } from '../components/MissingCharactersDialog';
-import { Setting } from '../components/Setting';
+import { PageSizeSetting } from '../components/PageSizeSetting';
 import { TextFileCard } from '../components/TextFileCard';
 import { useOutputName } from '../hooks/use-output-name';
 import { uploadText, useTextFile } from '../hooks/use-text-file';
@@ -81,12 +81,7 @@ export function TextToPdfScreen({ route }: ScreenProps<'textToPdf'>): ReactNode 
       )}
       <Card>
         <NameField value={name} onChangeText={setName} />
-        <Setting
-          label={t('pageSize')}
-          choices={PAGE_SIZES.map((value) => ({ value, label: t(`common:pageSizes.${value}`) }))}
-          value={pageSize}
-          onChange={setPageSize}
-        />
+        <PageSizeSetting sizes={PAGE_SIZES} value={pageSize} onChange={setPageSize} />
         <SliderRow
           {...FONT_SIZES}
           label={t('text.fontSize')}

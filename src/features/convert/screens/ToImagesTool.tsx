@@ -14,7 +14,7 @@ import { FORMATS, makePageImages, pageLimitAt, RESOLUTIONS, type PageImages } fr
 
 export function ToImagesTool({ document }: DocumentToolProps): ReactNode {
   const { t } = useTranslation('convert');
-  const { files } = useRuntime();
+  const runtime = useRuntime();
   const { record } = document;
   const control = useJob<PageImages>('toImages');
   const [format, setFormat] = useState<(typeof FORMATS)[number]>('jpg');
@@ -34,7 +34,7 @@ export function ToImagesTool({ document }: DocumentToolProps): ReactNode {
       action={{
         label: t('pages.action'),
         disabled: problem !== undefined || isOverLimit,
-        onPress: () => void control.start((job) => makePageImages(job, files, { document, pages, format, dpi })),
+        onPress: () => void control.start((job) => makePageImages(job, runtime, { document, pages, format, dpi })),
       }}
       renderResult={(images) => <ReadyImages name={record.name} images={images} />}
     >
