@@ -11,8 +11,7 @@ const SAMPLES_ACROSS_CELL = 8;
 /** Cells along the edge change with every error in the corners. */
 const RIM = 3;
 const LEVELS_PER_DARKNESS = 1000;
-/** Patterns fainter than this are noise, so two blank sheets are alike. */
-const NOISE_VARIANCE = 30;
+const SLOPE = { noise: 4, cap: 6 };
 
 /** Where the ink lies on the sheet, whatever the light and the angle. */
 export function fingerprintOf(photo: Pixels, corners: Quad): string {
@@ -31,15 +30,24 @@ function turned(cells: Uint8Array): Uint8Array {
   return cells.map((_, at) => cells[(SIDE - 1 - (at % SIDE)) * SIDE + Math.floor(at / SIDE)]);
 }
 
-/** Compares the change from cell to cell, since any two pages of one book share their margins and lines. */
-function agreement(a: Uint8Array, b: Uint8Array, shift: number, step: number): number {
-  let [shared, total] = [0, 0];
+/** The change across each cell, sideways and downward. It is capped, or the margins would outweigh the words. */
+function slopesOf(cells: Uint8Array): Int8Array[] {
+  return [1, SIDE].map((step) =>
+    new Int8Array(cells.length).map((_, at) => {
+      const change = (cells[at + step] ?? 0) - (cells[at - step] ?? 0);
+      return Math.sign(change) * clamp(Math.abs(change) - SLOPE.noise, 0, SLOPE.cap);
+    }),
+  );
+}
+
+function agreement(a: Int8Array, b: Int8Array, shift: number): number {
+  let shared = 0;
+  let total = 0;
   for (let y = RIM; y < SIDE - RIM; y++) {
     for (let at = y * SIDE + RIM; at < (y + 1) * SIDE - RIM; at++) {
-      const inA = a[at + step] - a[at - step];
-      const inB = b[at + shift + step] - b[at + shift - step];
-      shared += 2 * inA * inB + NOISE_VARIANCE;
-      total += inA * inA + inB * inB + NOISE_VARIANCE;
+      // The ones make two blank sheets alike.
+      shared += 2 * a[at] * b[at + shift] + 1;
+      total += a[at] * a[at] + b[at + shift] * b[at + shift] + 1;
     }
   }
   return shared / total;
@@ -49,13 +57,14 @@ function agreement(a: Uint8Array, b: Uint8Array, shift: number, step: number): n
 export function likeness(fingerprint: string, others: string[]): number {
   const turns: Uint8Array[] = [fromBase64(fingerprint)];
   while (turns.length < 4) turns.push(turned(turns[turns.length - 1]));
+  const known = others.map((other) => slopesOf(fromBase64(other)));
   const shifts = [-SIDE, 0, SIDE].flatMap((rows) => [rows - 1, rows, rows + 1]);
   let best = 0;
-  for (const other of others.map((text) => fromBase64(text))) {
-    for (const cells of turns) {
+  for (const [across, down] of turns.map(slopesOf)) {
+    for (const [knownAcross, knownDown] of known) {
       for (const shift of shifts) {
-        const across = agreement(cells, other, shift, 1);
-        if (across > best) best = Math.max(best, Math.min(across, agreement(cells, other, shift, SIDE)));
+        const sideways = agreement(across, knownAcross, shift);
+        if (sideways > best) best = Math.max(best, Math.min(sideways, agreement(down, knownDown, shift)));
       }
     }
   }

@@ -22,8 +22,8 @@ export interface Inspection {
 
 /** Sharp photos measure 0.45 to 0.85. Body text smeared over one letter's width measures this. */
 const MIN_SHARPNESS = 0.36;
-/** Two photos of one document mostly score over 0.77, and two pages of one layout under this. */
-const SAME_SHEET_LIKENESS = 0.68;
+/** Two photos of one document mostly score over 0.6, and two pages of one book about 0.3. */
+const SAME_SHEET_LIKENESS = 0.5;
 
 export async function inspectPhoto({ image, knownFingerprints }: InspectionInput): Promise<Inspection> {
   const photo = await decodeImage(image);

@@ -5,13 +5,14 @@ import { decodeImage, encodePng } from '../images/codecs';
 import type { Pixels } from '../types';
 import { lumaAt, offsetsUnder } from './flatten';
 import { fillGaps, withoutMarks, type Plane } from './grid';
-import { paperMask, type Ground } from './paper-mask';
+import { isInMargin, paperMask, type Ground } from './paper-mask';
 
 export interface Lighting {
   /** A small PNG, in base64, of the sheet as it would look with nothing on it. */
   paper: string;
-  /** The share of the paper's brightness that stands for black. */
+  /** The shares of the paper's brightness that stand for black and for white. */
   black: number;
+  white: number;
   /** False where there is too little bare paper to read the light from. `paper` is then one even grey. */
   isPaper: boolean;
 }
@@ -23,14 +24,16 @@ interface LightingInput {
   isCard: boolean;
 }
 
-/** About one cell to a millimetre of A4. */
-const CELL_COUNT = 60_000;
+/** A cell is 1.3 mm of A4. */
+const CELL_COUNT = 36_000;
 const SAMPLES_ACROSS_CELL = 3;
 const MARK_RADIUS = 2;
 const MIN_PAPER_SHARE = 0.2;
 const MIN_EVEN_WHITE = 150;
 /** Black is set a little below the darkest print, so that faded ink gains and nothing is crushed. */
-const BLACK = { rank: 0.01, share: 0.85, max: 0.4, maxWhenEven: 0.12 };
+const BLACK = { rank: 0.01, share: 0.85, max: 0.5, maxWhenEven: 0.12 };
+/** White is set just below the grain of the bare paper. Any lower, and it would erase faded receipts. */
+const WHITE = { rank: 0.75, headroom: 0.012, min: 0.9, max: 0.97 };
 
 function gridOver(photo: Pixels, corners: Quad): Size {
   const { width, height } = longestSides(scaleQuad(corners, photo));
@@ -77,7 +80,7 @@ async function evenLighting(channels: Plane[], darkest: Plane): Promise<Lighting
   const white = Math.max(MIN_EVEN_WHITE, ...channels.map((plane) => levelAt(plane, 1 - BLACK.rank)));
   const paper = await toPng({ width: 1, height: 1, channels: channels.map(() => Float32Array.of(white)) });
   const black = Math.min(BLACK.maxWhenEven, (BLACK.share * levelAt(darkest, BLACK.rank)) / white);
-  return { paper, black, isPaper: false };
+  return { paper, black, white: 1, isPaper: false };
 }
 
 /** How the light falls on the sheet at `corners`. The filters divide the photo by it. */
@@ -93,7 +96,13 @@ export async function measureLighting({ image, corners, isCard }: LightingInput)
     // Smoothing must not carry light over a shadow's edge, where it would leave a dark line.
     fillGaps(plane, mask, size).map((level, cell) => (mask[cell] ? Math.min(level, plane[cell]) : level)),
   );
-  const print = darkest.map((level, cell) => (255 * level) / (1 + (red[cell] + 2 * green[cell] + blue[cell]) / 4));
-  const black = Math.min(BLACK.max, (BLACK.share * levelAt(print, BLACK.rank)) / 255);
-  return { paper: await toPng({ ...size, channels: [red, green, blue] }), black, isPaper: true };
+  const print = darkest
+    .map((level, cell) => (255 * level) / Math.max(1, 0.3 * red[cell] + 0.59 * green[cell] + 0.11 * blue[cell]))
+    .filter((_, cell) => !isInMargin(cell, size));
+  return {
+    paper: await toPng({ ...size, channels: [red, green, blue] }),
+    black: Math.min(BLACK.max, (BLACK.share * levelAt(print, BLACK.rank)) / 255),
+    white: clamp(levelAt(print, WHITE.rank) / 255 - WHITE.headroom, WHITE.min, WHITE.max),
+    isPaper: true,
+  };
 }

@@ -46,11 +46,13 @@ function sharpEdges({ channels, width, height }: Ground): Plane {
   return spread(edges, { width, height }, 1);
 }
 
-function describe(cells: Int32Array, { channels, width, height }: Ground): Region {
-  const color = channels.map((plane) => cells.reduce((sum, at) => sum + plane[at], 0) / cells.length);
-  const isInMargin = (at: number): boolean =>
-    Math.max(Math.abs(((at % width) + 0.5) / width - 0.5), Math.abs(at / width / height - 0.5)) > 0.5 - MARGIN;
-  const marginShare = cells.filter(isInMargin).length / (width * height * 4 * MARGIN);
+export function isInMargin(at: number, { width, height }: Size): boolean {
+  return Math.max(Math.abs(((at % width) + 0.5) / width - 0.5), Math.abs(at / width / height - 0.5)) > 0.5 - MARGIN;
+}
+
+function describe(cells: Int32Array, ground: Ground): Region {
+  const color = ground.channels.map((plane) => cells.reduce((sum, at) => sum + plane[at], 0) / cells.length);
+  const marginShare = cells.filter((at) => isInMargin(at, ground)).length / (ground.width * ground.height * 4 * MARGIN);
   return { cells, color, brightness: (color[0] + color[1] + color[2]) / 3, marginShare, lightPrint: 0 };
 }
 

@@ -18,10 +18,10 @@ export interface ShrunkPhoto extends Jpeg {
   original: Size;
 }
 
-/** What a filter does once the lighting is divided out. Levels are shares of the paper's brightness. */
+/** What a filter does once the lighting is divided out. */
 export interface Toning extends Lighting {
-  white: number;
-  gamma: number;
+  /** Darkens faint print, and leaves the contrast among dark tones as it is. */
+  boost: number;
   saturation: number;
   faintestTint: number;
   sharpening: number;

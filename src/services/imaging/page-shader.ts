@@ -35,9 +35,10 @@ const TONED = `${CROP}
 uniform shader paper;
 uniform float2 paperSize;
 uniform float reach;
-uniform half black, white, gamma, saturation, faintestTint, sharpening;
+uniform half black, white, boost, saturation, faintestTint, sharpening;
 
 const half3 LUMA = half3(0.299, 0.587, 0.114);
+const half GRAIN = 4.0 / 255;
 
 half3 filtered(float2 spot, float2 onPage) {
   half3 gain = 1 / max(paper.eval(onPage * paperSize).rgb, 0.02);
@@ -47,11 +48,13 @@ half3 filtered(float2 spot, float2 onPage) {
   float2 across = float2(reach, -reach);
   half3 around = photoAt(spot + reach) + photoAt(spot - reach) + photoAt(spot + across) + photoAt(spot - across);
   half detail = grey - dot(around * gain, LUMA) / 4;
-  // Faint detail and faint tints are the sensor's noise.
-  half sharp = grey + sharpening * (detail - clamp(detail, -0.02, 0.02));
+  // Detail within the grain is smoothed away, and stronger detail is sharpened.
+  half grain = GRAIN * dot(gain, LUMA);
+  half sharp = grey + 0.7 * grain + detail * mix(-0.8, sharpening, smoothstep(grain, 3 * grain, abs(detail)));
   half3 tint = (lit - grey) * saturation * smoothstep(faintestTint, 4 * faintestTint, length(lit - grey));
 
-  return saturate(pow(saturate((sharp - black) / (white - black)), gamma) + tint);
+  half level = saturate((sharp - black) / (white - black));
+  return saturate(level - boost * level * level * (1 - level) + tint);
 }`;
 
 /** The photo cropped, straightened and filtered. */
@@ -71,6 +74,6 @@ export function pageShader(kit: SkiaKit, own: Own, photo: SkImage, recipe: PageR
   if (!toning) return shader(ORIGINAL, [photo], []);
   const paper = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBase64(toning.paper))));
   const reach = (SHARPENING_RADIUS * Math.max(photo.width(), photo.height())) / neededPhotoSide;
-  const curve = [toning.black, toning.white, toning.gamma, toning.saturation, toning.faintestTint, toning.sharpening];
+  const curve = [toning.black, toning.white, toning.boost, toning.saturation, toning.faintestTint, toning.sharpening];
   return shader(TONED, [photo, paper], [paper.width(), paper.height(), reach, ...curve]);
 }

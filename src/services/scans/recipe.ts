@@ -20,8 +20,8 @@ const SHEET_PIXELS = 1654 * 2340;
 /** More than this adds bytes and no detail. B&W is exempt: its edges need the pixels. */
 const MAX_ENLARGEMENT = 2;
 
-const PAPER_CURVE = { white: 0.92, gamma: 1.2, saturation: 1.3, faintestTint: 0.03, sharpening: 1 };
-const PICTURE_CURVE = { white: 1, gamma: 1, saturation: 1.1, faintestTint: 0.002, sharpening: 0.6 };
+const PAPER_CURVE = { boost: 0.4, saturation: 1.3, faintestTint: 0.03, sharpening: 1.4 };
+const PICTURE_CURVE = { boost: 0, saturation: 1.1, faintestTint: 0.002, sharpening: 0.6 };
 /** B&W keeps what is at least this share as dark as the page's darkest print. */
 const INK_THRESHOLD = { darkness: 0.33, softness: 0.08 };
 
@@ -49,7 +49,7 @@ function toningFor(filter: ScanFilter, lighting: Lighting): Toning {
   if (filter !== 'bw') return filter === 'grayscale' ? { ...toning, saturation: 0 } : toning;
   const threshold = 1 - INK_THRESHOLD.darkness * (1 - lighting.black);
   const { softness } = INK_THRESHOLD;
-  return { ...toning, black: threshold - softness, white: threshold + softness, gamma: 1, saturation: 0 };
+  return { ...toning, black: threshold - softness, white: threshold + softness, boost: 0, saturation: 0 };
 }
 
 function printSize({ page, plan: { points } }: RecipeParts, inPhoto: Size): Size {

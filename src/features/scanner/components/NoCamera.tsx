@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { showToast } from '@/components/overlay/Toast';
-import { onErrand } from '@/services/errands';
 import type { PhotoSources } from '../hooks/use-photo-sources';
 
 interface NoCameraProps {
@@ -15,7 +14,7 @@ interface NoCameraProps {
 
 export function NoCamera({ cause, sources, onRetry }: NoCameraProps): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
-  const showSettings = (): void => void onErrand(openSettings).catch(() => showToast(t('denied.byHand')));
+  const showSettings = (): void => void openSettings().catch(() => showToast(t('denied.byHand')));
   return (
     <EmptyState icon="camera-off" title={t(`${cause}.title`)} message={t(`${cause}.message`)}>
       {cause === 'denied' && <Button icon="settings" label={t('denied.settings')} onPress={showSettings} />}

@@ -12,7 +12,7 @@ import { cardGuideIn, inView } from '../viewfinder';
 
 const EXPOSURES: Record<Exposure, CameraPictureOptions> = {
   sample: { imageType: 'jpg', quality: 0.5, scale: 0.5, skipProcessing: true, shutterSound: false },
-  photo: { imageType: 'jpg', quality: 0.92 },
+  photo: { imageType: 'jpg', quality: 0.9 },
 };
 
 interface LiveCameraOptions {
