@@ -47,7 +47,6 @@ export function LimitCard({ sizeBytes, choice, onChange }: LimitCardProps): Reac
           error={limit === null && choice.typed !== '' ? t('unreadable') : null}
           trailing={
             <View style={styles.units}>
-              {' '}
               <Segments
                 label={t('unit')}
                 choices={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
