@@ -117,9 +117,15 @@ test('every way of moving keeps the sentence in view, and the document resumes a
 });
 
 test('the voice follows the document’s language, and the screen says when there is none', async ({ page }) => {
-  await listenTo(page, await linesPdf([['Die Miete ist fällig.']], (doc) => doc.setLanguage('de-AT')));
+  await listenTo(
+    page,
+    await linesPdf([['The rent is due on the first of the month.']], (doc) => doc.setLanguage('de-AT')),
+  );
   await button(page, 'Play').click();
   await lastSpoken(page).toMatchObject({ voice: 'Erste' });
+  await expect(page.getByText('seems to be in another language: English')).toBeVisible();
+  await button(page, 'Switch').click();
+  await lastSpoken(page).toMatchObject({ voice: 'First' });
   await button(page, 'Back').click();
 
   await openToolWith(page, 'From PDF', 'Listen', { 'Kira.pdf': await linesPdf(PAGES, (doc) => doc.setLanguage('tr')) });

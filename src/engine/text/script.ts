@@ -18,6 +18,11 @@ export interface PageScript {
   hasText: boolean;
 }
 
+export interface LanguageSigns {
+  stated: string | null;
+  guessed: string | null;
+}
+
 interface PageInput {
   sessionId: number;
   page: number;
@@ -37,7 +42,7 @@ function wordsOf(document: PdfiumDocument, page: number): string {
     .join(' ');
 }
 
-/** The page's own words come first, since many a file states only the language of the program that made it. */
+/** The language whose rules end this page's sentences. */
 function grammarOf(document: PdfiumDocument, page: number): string | null {
   return guessLanguage(wordsOf(document, page)) ?? statedLanguage(document)?.slice(0, 2).toLowerCase() ?? null;
 }
@@ -63,11 +68,14 @@ export async function readSentences({ sessionId, page }: PageInput): Promise<Pag
   return { sentences: sentencesOfPage(document, page), hasText: paragraphsOfPage(document, page).length > 0 };
 }
 
-/** The language that the document states or, failing that, the one that its words from `page` on suggest. */
-export async function readLanguage({ sessionId, page }: PageInput): Promise<string | null> {
+/** The language that the document states, and the one that its words from `page` on suggest. */
+export async function readLanguage({ sessionId, page }: PageInput): Promise<LanguageSigns> {
   await recoveryOf(sessionId);
   const document = documentOf(sessionId);
-  return statedLanguage(document) ?? guessLanguage(`${wordsOf(document, page)} ${wordsOf(document, page + 1)}`);
+  return {
+    stated: statedLanguage(document),
+    guessed: guessLanguage(`${wordsOf(document, page)} ${wordsOf(document, page + 1)}`),
+  };
 }
 
 /** For recognized text, in which a blank line parts the paragraphs. */

@@ -60,11 +60,10 @@ export class Player {
     this.begin(false, (signal) => this.show(this.state.getState(), signal));
   }
 
-  /** Stops all speech and loading, and leaves the state as it is. */
-  interrupt(): void {
-    clearTimeout(this.settling);
-    this.turn.abort();
-    this.speakingSince = null;
+  /** Stops all speech and loading. */
+  leave(): void {
+    this.interrupt();
+    if (this.isPlaying) this.state.setState({ status: 'paused' });
   }
 
   goTo(place: Place): void {
@@ -117,6 +116,12 @@ export class Player {
 
   private get isPlaying(): boolean {
     return this.state.getState().status === 'playing';
+  }
+
+  private interrupt(): void {
+    clearTimeout(this.settling);
+    this.turn.abort();
+    this.speakingSince = null;
   }
 
   /** Each command ends the one before it, so a late page or a late report from the system changes nothing. */

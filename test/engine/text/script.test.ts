@@ -1,7 +1,9 @@
 import { degrees } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
+import { watermarkPdf } from '@/engine/marks/watermark';
 import { withPdfium } from '@/engine/pdfium/document';
 import { sentencesOfPage } from '@/engine/text/script';
+import { pageTexts } from '../../support/read-pdf';
 import { column, textPdf } from '../../support/text-pdf';
 
 function spokenFrom(bytes) {
@@ -157,7 +159,15 @@ describe('skipping', () => {
     expect(await spoken(pages)).toEqual(['120', '348'].map((total) => [...sentencesOn('oaks'), `Total ${total}`]));
   });
 
-  test('watermarks, and text outside the crop box', async () => {
+  test.each(['watermark', 'stamp'])('our own %s, even level and tiled', async (look) => {
+    const source = { bytes: await textPdf([prose('oaks')]) };
+    const style = { opacity: 1, rotationDeg: 0, position: 'tiled', fontSize: 24, color: '#000000' };
+    const { bytes } = await watermarkPdf({ source, content: { text: 'DRAFT', look }, style });
+    expect(pageTexts(bytes)[0]).toContain('DRAFT');
+    expect(await spokenFrom(bytes)).toEqual([sentencesOn('oaks')]);
+  });
+
+  test('other watermarks, and text outside the crop box', async () => {
     const others = [{ mark: 'Watermark', top: 200 }, { degrees: 45, top: 300 }, { top: 600 }];
     const page = [...prose('oaks'), ...others.flatMap((look) => column(['DRAFT'], { size: 40, ...look }))];
     expect(await spoken([page], (doc) => doc.getPage(0).setCropBox(0, 400, 595, 442))).toEqual([sentencesOn('oaks')]);

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { showFailure, showToast } from '@/components/overlay/Toast';
@@ -10,6 +11,7 @@ import { GUTTER } from '@/constants/theme';
 import type { OpenDocument } from '@/services/documents/open-documents';
 import { saveBookmark } from '@/services/listen/bookmarks';
 import type { Place } from '@/services/listen/script';
+import type { ListeningStart } from '@/services/listen/start';
 import { useRuntime } from '@/services/runtime-context';
 import { usePlayer } from '../hooks/use-player';
 import { useVoices } from '../hooks/use-voices';
@@ -19,8 +21,7 @@ import { NoVoiceNotice, VoiceSheet } from './VoiceSheet';
 
 interface ReaderProps {
   document: OpenDocument;
-  startPlace: Place;
-  startLanguage: string;
+  start: ListeningStart;
 }
 
 function StayAwake(): null {
@@ -28,15 +29,16 @@ function StayAwake(): null {
   return null;
 }
 
-export function Reader({ document, startPlace, startLanguage }: ReaderProps): ReactNode {
-  const { t } = useTranslation('listen');
+export function Reader({ document, start }: ReaderProps): ReactNode {
+  const { t, i18n } = useTranslation('listen');
   const { speech, library } = useRuntime();
-  const [language, setLanguage] = useState(startLanguage);
+  const [chosenLanguage, setChosenLanguage] = useState<string>();
   const [isChoosingVoice, setIsChoosingVoice] = useState(false);
   const [barHeight, setBarHeight] = useState(0);
   const hasPlayed = useRef(false);
-  const voices = useVoices(language);
-  const player = usePlayer(document, startPlace, voices.voice);
+  const voices = useVoices(chosenLanguage ?? start.language ?? i18n.language);
+  const suggested = !chosenLanguage && voices.languages.find(({ value }) => value === start.likelierLanguage);
+  const player = usePlayer(document, start.place, voices.voice);
   const status = useStore(player.state, (state) => state.status);
 
   function play(from?: Place): void {
@@ -46,7 +48,7 @@ export function Reader({ document, startPlace, startLanguage }: ReaderProps): Re
   }
 
   function chooseLanguage(code: string): void {
-    setLanguage(code);
+    setChosenLanguage(code);
     saveBookmark(library.database, document.record, player.resumePlace, code).catch(showFailure);
   }
 
@@ -54,6 +56,11 @@ export function Reader({ document, startPlace, startLanguage }: ReaderProps): Re
     <View style={layout.fill}>
       <View style={[layout.tightStack, styles.notices]}>
         <NoVoiceNotice voices={voices} />
+        {suggested && (
+          <Notice icon="globe" text={t('voice.likelier', { language: suggested.label })}>
+            <Button look="plain" label={t('voice.switch')} onPress={() => chooseLanguage(suggested.value)} />
+          </Notice>
+        )}
         {status === 'speechFailed' && <Notice tone="danger" text={t('speechFailed')} />}
       </View>
       <PageText player={player} coveredHeight={barHeight} onPlay={play} />

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { ignore } from '@/domain/ignore';
+import { useIsLocked } from '@/services/app-lock';
 import type { Voice } from '@/services/contracts/speech';
 import type { OpenDocument } from '@/services/documents/open-documents';
 import { saveBookmark } from '@/services/listen/bookmarks';
@@ -9,10 +10,11 @@ import { openScript, type Place } from '@/services/listen/script';
 import { usePreferences } from '@/services/preferences';
 import { useRuntime } from '@/services/runtime-context';
 
-/** A player for as long as the screen lasts. It keeps the document's bookmark up to date. */
+/** A player that speaks only while its screen can be reached. It keeps the document's bookmark up to date. */
 export function usePlayer(document: OpenDocument, start: Place, voice: Voice | undefined): Player {
   const runtime = useRuntime();
   const rate = usePreferences((preferences) => preferences.ttsSpeed);
+  const isLocked = useIsLocked();
   const [player] = useState(() => new Player(runtime.speech, openScript(runtime, document), start));
 
   useEffect(() => player.setDelivery({ voice, rate }), [player, voice, rate]);
@@ -29,9 +31,9 @@ export function usePlayer(document: OpenDocument, start: Place, voice: Voice | u
 
   useFocusEffect(
     useCallback(() => {
-      player.pause();
-      return () => player.interrupt();
-    }, [player]),
+      if (!isLocked) player.goTo(player.resumePlace);
+      return () => player.leave();
+    }, [player, isLocked]),
   );
 
   return player;

@@ -6,20 +6,17 @@ import { BackHeader } from '@/components/Headers';
 import { Screen } from '@/components/Screen';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
 import { toFailure } from '@/domain/errors';
-import { loadBookmark } from '@/services/listen/bookmarks';
+import { findStart } from '@/services/listen/start';
 import { useRuntime } from '@/services/runtime-context';
 import { Reader } from '../components/Reader';
 
 export function ListenTool({ document }: DocumentToolProps): ReactNode {
-  const { t, i18n } = useTranslation('tools');
-  const { engine, library } = useRuntime();
+  const { t } = useTranslation('tools');
+  const runtime = useRuntime();
   const { sessionId, record } = document;
   const { data: start, error } = useQuery({
     queryKey: ['listeningStart', sessionId],
-    async queryFn() {
-      const { language, ...place } = await loadBookmark(library.database, record);
-      return { place, language: language ?? (await engine.run('readLanguage', { sessionId, page: place.page })) };
-    },
+    queryFn: () => findStart(runtime, document),
     gcTime: 0,
   });
 
@@ -27,12 +24,7 @@ export function ListenTool({ document }: DocumentToolProps): ReactNode {
     <Screen>
       <BackHeader title={t('listen.name')} caption={record.name} />
       {start ? (
-        <Reader
-          key={sessionId}
-          document={document}
-          startPlace={start.place}
-          startLanguage={start.language ?? i18n.language}
-        />
+        <Reader key={sessionId} document={document} start={start} />
       ) : (
         <OpeningView opening={error ? { phase: 'failed', failure: toFailure(error) } : { phase: 'loading' }} />
       )}
