@@ -2,7 +2,8 @@ import { LIMITS } from './limits';
 
 export type NameProblem = 'empty' | 'tooLong' | 'forbiddenCharacter';
 
-const FORBIDDEN = /[/\\:*?"<>|\u0000-\u001f]/g;
+/** The last range is half of an emoji, which no file's address can hold. */
+const FORBIDDEN = /[/\\:*?"<>|\u0000-\u001f\ud800-\udfff]/gu;
 
 function shorten(name: string, length: number): string {
   return Array.from(name).slice(0, length).join('').trim();

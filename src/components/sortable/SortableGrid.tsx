@@ -70,7 +70,8 @@ export function SortableGrid<Item>(props: SortableGridProps<Item>): ReactNode {
       onScroll={onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+      // Hidden behind a job's progress it has no size, and keeps its cells.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setViewport(nativeEvent.layout)}
       onContentSizeChange={(_, height) => setContentHeight(height)}
       contentContainerStyle={layout.page}
     >

@@ -1,6 +1,7 @@
 import type { PDFDict, PDFRef } from 'pdf-lib';
 import { dictAt, dictsAt, keyOf, setEntries } from '../pdf/objects';
 import type { Excerpt } from './excerpt';
+import { oncePerSource } from './source';
 
 /** A story that runs through boxes, called beads, on several pages. */
 export interface Article {
@@ -16,10 +17,18 @@ function beadsOf(thread: PDFDict): PDFDict[] {
   return [...beads];
 }
 
+const threadsByPage = oncePerSource(({ doc, pages }) => {
+  const byPage = new Map<unknown, PDFDict[]>(pages.map((page) => [page, []]));
+  for (const thread of dictsAt(doc.catalog, 'Threads')) {
+    for (const bead of beadsOf(thread)) byPage.get(dictAt(bead, 'P'))?.push(thread);
+  }
+  return byPage;
+});
+
 export function admitArticles(excerpt: Excerpt): Article[] {
-  return dictsAt(excerpt.source.doc.catalog, 'Threads').flatMap((thread) => {
+  const threads = new Set(excerpt.pages.flatMap((page) => threadsByPage(excerpt.source).get(page) ?? []));
+  return [...threads].map((thread) => {
     const beads = beadsOf(thread).filter((bead) => excerpt.placeOf(dictAt(bead, 'P')));
-    if (beads.length === 0) return [];
     [thread, ...beads].forEach((part) => excerpt.admit(part));
     return { thread, beads };
   });

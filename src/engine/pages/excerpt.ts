@@ -89,7 +89,7 @@ export class Excerpt {
     if (entry instanceof PDFName || entry instanceof PDFNumber) return entry;
     if (entry instanceof PDFRef) return this.copyIndirect(this.source.doc.context.lookup(entry));
     if (entry instanceof PDFDict) return this.isDeadJump(entry) ? undefined : this.copyDict(entry);
-    if (entry instanceof PDFArray) return this.copyItems(entry.asArray());
+    if (entry instanceof PDFArray) return this.copyArray(entry);
     return entry instanceof PDFStream ? this.copyStream(entry) : entry;
   }
 
@@ -130,6 +130,12 @@ export class Excerpt {
     this.copies.set(object, ref);
     this.context.assign(ref, this.copy(object) ?? PDFNull);
     return ref;
+  }
+
+  /** Boxes and widths, which are most of a file's arrays, need no copy. */
+  private copyArray(array: PDFArray): PDFArray {
+    const items = array.asArray();
+    return items.every((item) => item instanceof PDFNumber) ? array : this.copyItems(items);
   }
 
   private copyItems(items: PDFObject[]): PDFArray {

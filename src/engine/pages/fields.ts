@@ -55,7 +55,7 @@ export function fillFields(excerpt: Excerpt, fields: Set<PDFDict>): PDFDict[] {
     const kids = dictsAt(field, 'Kids');
     const copy = excerpt.fill(field, FAMILY);
     setEntries(copy, { Parent: excerpt.placeOf(parentOf(excerpt.source, field)), Kids: excerpt.placesOf(kids) });
-    forgetDroppedButtons(copy, kids, fields);
+    if (['V', 'DV', 'Opt'].some((key) => valueAt(copy, key))) forgetDroppedButtons(copy, kids, fields);
   }
   return [...fields].filter((field) => !parentOf(excerpt.source, field));
 }

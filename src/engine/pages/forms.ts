@@ -1,7 +1,8 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { toHex } from '@exodus/bytes/hex.js';
 import { PDFBool, PDFHexString, type PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib';
-import { dictAt, dictsAt, itemsAt, keyOf, nameSpelled, setEntries, textAt, valueAt } from '../pdf/objects';
+import { dictAt, dictsAt, itemsAt, keyOf, nameAt, nameSpelled, setEntries, valueAt } from '../pdf/objects';
+import { lineageOf } from '../pdf/page-tree';
 import { isPdfString } from '../pdf/strings';
 import type { Excerpt } from './excerpt';
 import { renameClashes } from './field-names';
@@ -42,18 +43,22 @@ function shareFonts(excerpt: Excerpt, fields: PDFDict[], fonts: PDFDict): void {
   }
 }
 
-/** Redrawing can lose letters in the other forms, so one form gets to ask for it only if it has values to show. */
-function asksForRedraw({ source }: Excerpt, fields: PDFDict[], parts: FormPart[]): boolean {
-  const asks = (form: PDFDict | undefined): boolean => valueAt(form, 'NeedAppearances') === PDFBool.True;
-  if (parts.every(({ excerpt }) => asks(formOf(excerpt.source)))) return true;
-  return asks(formOf(source)) && fields.some((field) => textAt(field, 'V') !== '');
+function asksForRedraw({ excerpt }: Pick<FormPart, 'excerpt'>): boolean {
+  return valueAt(formOf(excerpt.source), 'NeedAppearances') === PDFBool.True;
+}
+
+/** Readers draw a field that has no appearance. NeedAppearances would make them redraw the other forms too. */
+function leaveToBeDrawn(fields: PDFDict[]): void {
+  const isTyped = (node: PDFDict): boolean => ['Tx', 'Ch'].includes(nameAt(node, 'FT') ?? '');
+  for (const field of fields) if (lineageOf(field).some(isTyped)) field.delete(keyOf('AP'));
 }
 
 export function joinForms(context: PDFContext, allParts: FormPart[]): PDFRef | undefined {
   const parts = allParts.filter(({ roots }) => roots.length > 0);
   if (parts.length === 0) return undefined;
   const fonts = context.obj({});
-  const joined = context.obj({ DR: { Font: fonts } });
+  const redrawsAll = parts.every(asksForRedraw);
+  const joined = context.obj({ DR: { Font: fonts }, NeedAppearances: redrawsAll || undefined });
   const takenNames = new Set<string>();
   for (const { excerpt, roots } of parts) {
     const form = formOf(excerpt.source);
@@ -69,7 +74,7 @@ export function joinForms(context: PDFContext, allParts: FormPart[]): PDFRef | u
     shareFonts(excerpt, isFirst ? [joined, ...fields] : fields, fonts);
     renameClashes(tops, fields, takenNames);
     setEntries(joined, { SigFlags: withDefault(joined, 'SigFlags') });
-    if (asksForRedraw(excerpt, fields, parts)) setEntries(joined, { NeedAppearances: PDFBool.True });
+    if (!redrawsAll && asksForRedraw({ excerpt })) leaveToBeDrawn(fields);
   }
   setEntries(joined, {
     Fields: parts.flatMap(({ excerpt, roots }) => excerpt.placesOf(roots)),

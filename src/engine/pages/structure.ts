@@ -38,20 +38,21 @@ function fillTags(excerpt: Excerpt, root: PDFRef, ids: Names): PDFObject[] {
     return kids.flatMap(({ entry }) => entry ?? []);
   }
 
-  function copyContent({ page, content }: Tagged): Copied[] {
-    const position = positions.get(page);
-    if (position === undefined) return [];
-    const entry = excerpt.copy(content);
-    const isOrphan = isDict(entry) && !entry.has(keyOf('MCID')) && !entry.has(keyOf('Obj'));
-    return [{ entry: isOrphan ? undefined : entry, position, isIntact: true }];
+  function isKept(kid: Tag | Tagged): boolean {
+    return 'element' in kid ? excerpt.placeOf(kid.element) !== undefined : positions.has(kid.page);
   }
 
-  function copyTag({ element, kids: allKids }: Tag, parent: PDFRef): Copied[] {
-    const entry = excerpt.placeOf(element);
-    if (!entry) return [];
-    const kids = allKids.flatMap((kid) => ('element' in kid ? copyTag(kid, entry) : copyContent(kid)));
+  function copyContent({ page, content }: Tagged): Copied {
+    const entry = excerpt.copy(content);
+    const isOrphan = isDict(entry) && !entry.has(keyOf('MCID')) && !entry.has(keyOf('Obj'));
+    return { entry: isOrphan ? undefined : entry, position: positions.get(page) ?? 0, isIntact: true };
+  }
+
+  function copyTag({ element, kids: allKids }: Tag, parent: PDFRef): Copied {
+    const entry = excerpt.admit(element);
+    const kids = allKids.filter(isKept).map((kid) => ('element' in kid ? copyTag(kid, entry) : copyContent(kid)));
     const isEmpty = allKids.every((kid) => 'content' in kid && !kid.content);
-    const isIntact = isEmpty || (kids.length === allKids.length && kids.every((kid) => kid.isIntact));
+    const isIntact = kids.length === allKids.length && kids.every((kid) => kid.isIntact);
     // An empty tag that names no page may speak of a dropped one.
     const keepsWords = excerpt.isWhole || (isEmpty ? element.has(keyOf('Pg')) : isIntact);
     const copy = excerpt.fill(element, keepsWords ? FAMILY : [...FAMILY, ...DESCRIPTIONS]);
@@ -62,10 +63,14 @@ function fillTags(excerpt: Excerpt, root: PDFRef, ids: Names): PDFObject[] {
     const id = spellingOf(valueAt(element, 'ID'));
     if (id && ids.has(id)) copy.delete(keyOf('ID'));
     else if (id) ids.set(id, entry);
-    return [{ entry, position: kids[0]?.position ?? 0, isIntact }];
+    return { entry, position: kids[0]?.position ?? 0, isIntact };
   }
 
-  return inOrder(tagsOf(excerpt.source).roots.flatMap((tag) => copyTag(tag, root)));
+  return inOrder(
+    tagsOf(excerpt.source)
+      .roots.filter(isKept)
+      .map((tag) => copyTag(tag, root)),
+  );
 }
 
 /** Where two sources give one name different meanings, the first holds. */
