@@ -10,7 +10,7 @@ export const DARK = (red, green, blue) => 255 - Math.max(red, green, blue);
 
 const FAINTEST = 24;
 
-/** The edges and the centre of the pixels that show at least half of the picture's strongest `hue`. Null for none. */
+/** The centre of mass of `hue`, and the edges of where it has at least half of its full strength. Null for none. */
 export function findInk({ width, height, data }, hue) {
   const step = data.length / (width * height);
   const strengths = new Int16Array(width * height).map((_, at) =>
@@ -18,19 +18,21 @@ export function findInk({ width, height, data }, hue) {
   );
   const strongest = strengths.reduce((most, strength) => Math.max(most, strength), 0);
   if (strongest < FAINTEST) return null;
-  const ink = { left: width, top: height, right: 0, bottom: 0, x: 0, y: 0, count: 0, strongest };
+  const ink = { left: width, top: height, right: 0, bottom: 0, x: 0, y: 0, strongest };
+  let mass = 0;
   strengths.forEach((strength, at) => {
-    if (strength < strongest / 2) return;
+    if (strength < strongest / 4) return;
     const [x, y] = [at % width, Math.floor(at / width)];
+    ink.x += (x + 0.5) * strength;
+    ink.y += (y + 0.5) * strength;
+    mass += strength;
+    if (strength < strongest / 2) return;
     ink.left = Math.min(ink.left, x);
     ink.top = Math.min(ink.top, y);
     ink.right = Math.max(ink.right, x + 1);
     ink.bottom = y + 1;
-    ink.x += x + 0.5;
-    ink.y += y + 0.5;
-    ink.count++;
   });
-  return { ...ink, x: ink.x / ink.count, y: ink.y / ink.count };
+  return { ...ink, x: ink.x / mass, y: ink.y / mass };
 }
 
 export function edgesOf(pixels, hue) {

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { signPdf } from '@/engine/marks/sign';
 import { withPdfium } from '@/engine/pdfium/document';
 import { drawPage } from '@/engine/render/draw-page';
-import { displayedPageSize, openSession } from '@/engine/render/sessions';
+import { displayedPageSize } from '@/engine/render/sessions';
 import { cornerPng, countChanged, edgesOf, gapBetween, RED } from '../../support/ink';
 import { encryptPdf, makePdf } from '../../support/make-pdf';
 import { pagePixels, pageTexts, readPdf } from '../../support/read-pdf';

@@ -1,4 +1,13 @@
-import { Canvas, FilterMode, Group, Image, MipmapMode, Path, Skia } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  createPicture,
+  FilterMode,
+  MipmapMode,
+  Picture,
+  Skia,
+  type SkCanvas,
+  type SkPaint,
+} from '@shopify/react-native-skia';
 import { useMemo, type ReactNode } from 'react';
 import type { Size } from '@/domain/geometry';
 import type { Outline } from '@/domain/lettering';
@@ -16,32 +25,41 @@ interface MarkCanvasProps {
   shown: Size;
 }
 
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
-
-function shapeOf(art: MarkArt): ReactNode {
-  if ('path' in art) return <Path path={Skia.Path.MakeFromSVGString(art.path) ?? ''} />;
+function painterOf(art: MarkArt): (canvas: SkCanvas, paint: SkPaint) => void {
+  if ('path' in art) {
+    const path = Skia.Path.MakeFromSVGString(art.path);
+    return (canvas, paint) => path && canvas.drawPath(path, paint);
+  }
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(art.pngBase64));
-  return <Image image={image} x={0} y={0} width={art.width} height={art.height} fit="fill" sampling={SMOOTH} />;
+  const pixels = Skia.XYWHRect(0, 0, image?.width() ?? 0, image?.height() ?? 0);
+  const box = Skia.XYWHRect(0, 0, art.width, art.height);
+  return (canvas, paint) =>
+    image && canvas.drawImageRectOptions(image, pixels, box, FilterMode.Linear, MipmapMode.Linear, paint);
 }
 
-/** The mark alone, as large as its page. */
+/** The mark alone, as large as its page. It is one picture, since a tiled mark can have hundreds of copies. */
 export function MarkCanvas({ art, markStyle, pageSize, shown }: MarkCanvasProps): ReactNode {
-  const shape = useMemo(() => shapeOf(art), [art]);
+  const paintMark = useMemo(() => painterOf(art), [art]);
   const { copies, toPage } = layOutWatermark(art, markStyle, pageSize);
   const toScreen = chain(toPage, scaling(shown.width / pageSize.width));
+
+  const picture = createPicture((canvas) => {
+    const paint = Skia.Paint();
+    paint.setColor(Skia.Color(markStyle.color));
+    paint.setAlphaf(markStyle.opacity);
+    for (const copy of copies) {
+      const [a, b, c, d, e, f] = chain(copy, toScreen);
+      canvas.save();
+      canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+      paintMark(canvas, paint);
+      canvas.restore();
+    }
+  });
+
   return (
     // A canvas of a fractional size would be stretched to fit.
     <Canvas style={{ position: 'absolute', width: Math.ceil(shown.width), height: Math.ceil(shown.height) }}>
-      <Group color={markStyle.color} opacity={markStyle.opacity}>
-        {copies.map((copy, index) => {
-          const [a, b, c, d, e, f] = chain(copy, toScreen);
-          return (
-            <Group key={index} matrix={[a, c, e, b, d, f, 0, 0, 1]}>
-              {shape}
-            </Group>
-          );
-        })}
-      </Group>
+      <Picture picture={picture} />
     </Canvas>
   );
 }

@@ -21,6 +21,17 @@ interface MarkPreviewProps {
   markStyle: WatermarkStyle;
 }
 
+const WIDTHS_TRIED = 8;
+
+/** Nearly as large as fits, with sides close to whole points: rounding would stretch the page under its mark. */
+function sizeOnScreen(page: Size, room: Size): Size {
+  const widest = Math.floor(fitWithin(page, room).width);
+  const rounding = ({ height }: Size): number => Math.abs(height - Math.round(height));
+  return Array.from({ length: WIDTHS_TRIED }, (_, less) => Math.max(1, widest - less))
+    .map((width) => ({ width, height: (width * page.height) / page.width }))
+    .reduce((best, size) => (rounding(size) < rounding(best) ? size : best));
+}
+
 export function MarkPreview({ document, pages, art, markStyle }: MarkPreviewProps): ReactNode {
   const { t } = useTranslation('watermark');
   const { well, line } = usePalette();
@@ -30,7 +41,7 @@ export function MarkPreview({ document, pages, art, markStyle }: MarkPreviewProp
   const pageSize = document.pageSizes[page - 1];
 
   function renderPage(room: Size): ReactNode {
-    const shown = fitWithin(pageSize, room);
+    const shown = sizeOnScreen(pageSize, room);
     const corner = {
       left: Math.round((room.width - shown.width) / 2),
       top: Math.round((room.height - shown.height) / 2),
@@ -70,7 +81,15 @@ export function MarkPreview({ document, pages, art, markStyle }: MarkPreviewProp
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, gap: 6, marginTop: 8, paddingTop: 10, paddingBottom: 6, borderBottomWidth: 1, overflow: 'hidden' },
+  stage: {
+    flex: 1.8,
+    gap: 6,
+    marginTop: 8,
+    paddingTop: 10,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    overflow: 'hidden',
+  },
   row: { flexDirection: 'row' },
   arrow: { alignSelf: 'center' },
 });
