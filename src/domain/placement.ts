@@ -7,6 +7,7 @@ export interface Placement extends Rect {
   repeats?: boolean;
 }
 
+/** Inter has it, so a tick is placed as text. */
 export const TICK = '✓';
 
 const MIN_LONGER_SIDE = 8;

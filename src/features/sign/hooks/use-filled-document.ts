@@ -18,17 +18,16 @@ interface Outcome extends Pick<FormFilling, 'entries'>, Pick<OpenDocument, 'sour
   failure?: Failure;
 }
 
-export function useFilledDocument(document: OpenDocument, { fields, entries }: FormFilling): FilledDocument {
+export function useFilledDocument(document: OpenDocument, { hasForm, entries }: FormFilling): FilledDocument {
   const runtime = useRuntime();
   const { source } = document;
-  const hasFields = fields.length > 0;
   const preview = useRef<FilledPreview>(undefined);
   const [latest, setLatest] = useState<Outcome>();
 
   useEffect(() => {
-    preview.current = hasFields ? openFilledPreview(runtime, source) : undefined;
+    preview.current = hasForm ? openFilledPreview(runtime, source) : undefined;
     return preview.current?.close;
-  }, [runtime, source, hasFields]);
+  }, [runtime, source, hasForm]);
 
   useEffect(() => {
     let isCurrent = true;
@@ -37,11 +36,11 @@ export function useFilledDocument(document: OpenDocument, { fields, entries }: F
       (error: unknown) => isCurrent && setLatest({ source, entries, failure: toFailure(error) }),
     );
     return () => void (isCurrent = false);
-  }, [source, hasFields, entries]);
+  }, [source, hasForm, entries]);
 
   // A restarted engine has a new source, and none of the old sessions.
   const outcome = latest?.source === source ? latest : undefined;
   const sessionId = outcome?.sessionId ?? document.sessionId;
   const shown = useMemo(() => ({ ...document, sessionId }), [document, sessionId]);
-  return { shown, isBehind: hasFields && outcome?.entries !== entries, failure: outcome?.failure };
+  return { shown, isBehind: hasForm && outcome?.entries !== entries, failure: outcome?.failure };
 }

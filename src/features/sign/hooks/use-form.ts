@@ -7,6 +7,8 @@ import type { Engine } from '@/services/engine/client';
 import { useRuntime } from '@/services/runtime-context';
 
 export interface FormFilling {
+  /** True even if all of its fields are read-only. */
+  hasForm: boolean;
   /** Those that can be filled, with the values that the user has given them. */
   fields: FormField[];
   entries: [name: string, value: FieldValue][];
@@ -44,6 +46,7 @@ export function useForm(document: OpenDocument): FormFilling {
 
   const xfaFailure = form.isXfaOnly ? XFA_ONLY : undefined;
   return {
+    hasForm: form.fields.length > 0,
     fields,
     entries,
     failure: error ? toFailure(error) : xfaFailure,

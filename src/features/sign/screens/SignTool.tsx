@@ -40,9 +40,8 @@ export function SignTool({ document }: DocumentToolProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const { items } = placements;
-  const hasFields = form.fields.length > 0;
   const hasChanges = items.length > 0 || form.entries.length > 0;
-  const hasOptions = hasFields || record.isEncrypted || record.isSigned;
+  const hasOptions = form.hasForm || record.isEncrypted || record.isSigned;
   const markedPages = useMemo(
     () => items.flatMap((item) => (item.repeats ? pageSizes.map((_, index) => index + 1) : item.page)),
     [items, pageSizes],
@@ -72,7 +71,7 @@ export function SignTool({ document }: DocumentToolProps): ReactNode {
       {isConfirming && (
         <Sheet title={t('action')} onClose={() => setIsConfirming(false)}>
           <View style={layout.stack}>
-            {hasFields && (
+            {form.hasForm && (
               <Card style={{ paddingVertical: 4 }}>
                 <SwitchRow
                   label={t('form.flatten')}
