@@ -26,6 +26,8 @@ interface Candidate {
   page: number;
 }
 
+/** A search reads every key. With SQLite's usual 2 MB, each keystroke would fetch them from storage again. */
+const CACHE_KILOBYTES = 48_000;
 const SNIPPET_LEAD = 24;
 const SNIPPET_TAIL = 90;
 
@@ -75,6 +77,7 @@ function matchingDetails({ name, title, author, keywords }: DocumentRecord, word
 export async function searchLibrary(sql: Sql, { query, order, limit, offset }: SearchRequest): Promise<SearchHit[]> {
   const words = fold(query).split(/\s+/).filter(Boolean);
   const key = wordsKey(query);
+  await sql.run(`PRAGMA cache_size = -${CACHE_KILOBYTES}`);
   const candidates = await sql.all<Candidate>(candidatesQuery(order), [JSON.stringify(words), key, limit, offset]);
   const listed = JSON.stringify(candidates);
   const records = await selectRecords(sql, "WHERE id IN (SELECT value ->> 'id' FROM json_each(?))", [listed]);
