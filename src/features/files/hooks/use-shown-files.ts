@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { DocumentOrder } from '@/domain/document';
 import { useDocumentList, type DocumentList } from '@/services/library/queries';
 import { useLibrarySearch } from '@/services/search/queries';
@@ -13,7 +13,6 @@ export interface ShownFiles extends Omit<DocumentList, 'documents'> {
 export function useShownFiles(query: string, order: DocumentOrder, favouritesOnly: boolean): ShownFiles {
   const { documents, ...list } = useDocumentList(order, '', favouritesOnly);
   const search = useLibrarySearch(query, order);
-  // Deferred, so that a job's results are drawn in slices and do not stall its progress.
-  const listed = useDeferredValue(useMemo(() => documents?.map((document) => ({ document })), [documents]));
+  const listed = useMemo(() => documents?.map((document) => ({ document })), [documents]);
   return query === '' ? { ...list, hits: listed } : { ...list, ...search };
 }
