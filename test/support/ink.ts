@@ -6,7 +6,7 @@ import { makePdf } from './make-pdf';
 export const RED = (red, green, blue) => red - Math.max(green, blue);
 export const GREEN = (red, green, blue) => green - Math.max(red, blue);
 export const BLUE = (red, green, blue) => blue - Math.max(red, green);
-export const DARK = (red, green, blue) => 255 - Math.max(red, green, blue);
+export const DARK = (...parts) => (BLUE(...parts) > 40 ? 0 : 255 - Math.max(...parts));
 
 const FAINTEST = 24;
 

@@ -22,7 +22,7 @@ type Entries = NonNullable<Parameters<PDFContext['stream']>[1]>;
 const namePrefixes = new WeakMap<PDFContext, string>();
 
 /** The random part keeps it apart from the names that an earlier save left on the page. */
-export function resourceName(context: PDFContext, { objectNumber }: PDFRef): string {
+function resourceName(context: PDFContext, { objectNumber }: PDFRef): string {
   if (!namePrefixes.has(context)) namePrefixes.set(context, toHex(crypto.getRandomValues(new Uint8Array(3))));
   return `M${namePrefixes.get(context)}${objectNumber}`;
 }
