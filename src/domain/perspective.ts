@@ -37,14 +37,19 @@ export function squareToQuad([a, b, c, d]: Quad): Homography {
   return [b.x * (1 + g) - a.x, d.x * (1 + h) - a.x, a.x, b.y * (1 + g) - a.y, d.y * (1 + h) - a.y, a.y, g, h, 1];
 }
 
-/** Width over height of the real rectangle that shows at `corners`, which are fractions of the photo. */
-export function trueAspect(corners: Quad, photo: Size): number {
+/** The sides, as vectors in space, of the parallelogram that shows at `corners`, which are fractions of the photo. */
+export function sidesInSpace(corners: Quad, photo: Size): { across: number[]; down: number[] } {
   const focal = FOCAL_LENGTH * Math.max(photo.width, photo.height);
   const rays = mapQuad(corners, ({ x, y }) => ({
     x: ((x - 0.5) * photo.width) / focal,
     y: ((y - 0.5) * photo.height) / focal,
   }));
-  // In the camera's own coordinates, the first two columns are the rectangle's sides in space.
   const [a, b, , d, e, , g, h] = squareToQuad(rays);
-  return Math.hypot(a, d, g) / Math.hypot(b, e, h);
+  return { across: [a, d, g], down: [b, e, h] };
+}
+
+/** Width over height of the real sheet. */
+export function trueAspect(corners: Quad, photo: Size): number {
+  const { across, down } = sidesInSpace(corners, photo);
+  return Math.hypot(...across) / Math.hypot(...down);
 }

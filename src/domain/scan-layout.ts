@@ -6,7 +6,7 @@ import { FULL_FRAME, type ScanPage } from './scan';
 export const CARD_MM = { width: 85.6, height: 54, cornerRadius: 3.3 };
 const CARD_GAP_POINTS = 20 * POINTS_PER_MM;
 
-export const CARD_POINTS: Size = { width: CARD_MM.width * POINTS_PER_MM, height: CARD_MM.height * POINTS_PER_MM };
+const CARD_POINTS: Size = { width: CARD_MM.width * POINTS_PER_MM, height: CARD_MM.height * POINTS_PER_MM };
 
 /** How far a sheet's measured shape may be from a paper size's, and still be taken for it. A4 and Letter are 9% apart. */
 const TOLERANCE = { preferred: 0.065, other: 0.04, uncropped: 0.015 };
@@ -25,7 +25,7 @@ export interface Sheet<Image> {
   pictures: { image: Image; frame: Rect }[];
 }
 
-export function isUncropped(corners: Quad): boolean {
+function isUncropped(corners: Quad): boolean {
   return corners.every((corner, index) => distance(corner, FULL_FRAME[index]) === 0);
 }
 
@@ -49,7 +49,7 @@ export function planPage({ photoSize, corners, rotation, side }: CroppedPhoto, p
 }
 
 /** The two sides are centred on A4 as a pair, the front above the back. */
-export function cardFrame(side: ScanPage['side']): Rect {
+function cardFrame(side: ScanPage['side']): Rect {
   const { width, height } = PAPER_POINTS.a4;
   const y = side === 'front' ? (height - CARD_GAP_POINTS) / 2 - CARD_POINTS.height : (height + CARD_GAP_POINTS) / 2;
   return { x: (width - CARD_POINTS.width) / 2, y, ...CARD_POINTS };

@@ -31,9 +31,9 @@ const MARK_RADIUS = 2;
 const MIN_PAPER_SHARE = 0.2;
 const MIN_EVEN_WHITE = 150;
 /** Black is set a little below the darkest print, so that faded ink gains and nothing is crushed. */
-const BLACK = { rank: 0.01, share: 0.85, max: 0.5, maxWhenEven: 0.12 };
-/** White is set just below the grain of the bare paper. Any lower, and it would erase faded receipts. */
-const WHITE = { rank: 0.75, headroom: 0.012, min: 0.9, max: 0.97 };
+const BLACK = { rank: 0.003, share: 0.85, max: 0.6, maxWhenEven: 0.12 };
+/** White is set below the paper's grain, and a share of the way to black. A fixed level erases faded receipts. */
+const WHITE = { rank: 0.75, headroom: 0.012, share: 0.06, min: 0.9 };
 
 function gridOver(photo: Pixels, corners: Quad): Size {
   const { width, height } = longestSides(scaleQuad(corners, photo));
@@ -99,10 +99,11 @@ export async function measureLighting({ image, corners, isCard }: LightingInput)
   const print = darkest
     .map((level, cell) => (255 * level) / Math.max(1, 0.3 * red[cell] + 0.59 * green[cell] + 0.11 * blue[cell]))
     .filter((_, cell) => !isInMargin(cell, size));
+  const black = Math.min(BLACK.max, (BLACK.share * levelAt(print, BLACK.rank)) / 255);
   return {
     paper: await toPng({ ...size, channels: [red, green, blue] }),
-    black: Math.min(BLACK.max, (BLACK.share * levelAt(print, BLACK.rank)) / 255),
-    white: clamp(levelAt(print, WHITE.rank) / 255 - WHITE.headroom, WHITE.min, WHITE.max),
+    black,
+    white: clamp(levelAt(print, WHITE.rank) / 255 - WHITE.headroom, WHITE.min, 1 - WHITE.share * (1 - black)),
     isPaper: true,
   };
 }

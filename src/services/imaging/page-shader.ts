@@ -50,7 +50,7 @@ half3 filtered(float2 spot, float2 onPage) {
   half detail = grey - dot(around * gain, LUMA) / 4;
   // Detail within the grain is smoothed away, and stronger detail is sharpened.
   half grain = GRAIN * dot(gain, LUMA);
-  half sharp = grey + 0.7 * grain + detail * mix(-0.8, sharpening, smoothstep(grain, 3 * grain, abs(detail)));
+  half sharp = grey + 0.5 * grain + detail * mix(-0.8, sharpening, smoothstep(grain, 3 * grain, abs(detail)));
   half3 tint = (lit - grey) * saturation * smoothstep(faintestTint, 4 * faintestTint, length(lit - grey));
 
   half level = saturate((sharp - black) / (white - black));

@@ -12,11 +12,13 @@ export function shrunkSize({ width, height }: Size, longSide: number): Size {
 
 export function resample(kit: SkiaKit, image: SkImage, longSide: number): SkImage {
   'worklet';
-  const from = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const to = { ...from, ...shrunkSize(from, longSide) };
+  const from = { width: image.width(), height: image.height() };
+  const to = shrunkSize(from, longSide);
   return kit.render(to, (canvas) => {
     canvas.drawColor(kit.Skia.Color(FIXED.paper));
-    canvas.drawImageRectOptions(image, from, to, kit.FilterMode.Linear, kit.MipmapMode.Nearest);
+    // On a phone, the calls that take rectangles ignore mipmaps.
+    canvas.scale(to.width / from.width, to.height / from.height);
+    canvas.drawImageOptions(image, 0, 0, kit.FilterMode.Linear, kit.MipmapMode.Nearest);
   });
 }
 

@@ -22,6 +22,8 @@ export interface CameraOperator {
 }
 
 const PAUSE_MS = 120;
+/** After a capture, the new page's preview has the threads to itself while the user turns the page. */
+const REST_MS = 600;
 /** Android can leave a capture unanswered. */
 const TIMEOUT_MS = { sample: 4000, photo: 12_000 };
 /** A camera may refuse for a moment after it has said that it is ready. */
@@ -36,6 +38,7 @@ export function operateCamera<Seen>(files: FileStore, { expose, examine, onSampl
   let isStopped = false;
   let isCapturing = false;
   let captures = 0;
+  let pausesToRest = 0;
 
   function attempt(kind: Exposure, left: number): Promise<string> {
     return expose(kind).catch(async (error: unknown) => {
@@ -57,7 +60,7 @@ export function operateCamera<Seen>(files: FileStore, { expose, examine, onSampl
 
   async function keepSampling(): Promise<void> {
     for (; !isStopped; await pause()) {
-      if (isCapturing) continue;
+      if (isCapturing || pausesToRest-- > 0) continue;
       const capturesBefore = captures;
       // A sample from before a capture knows nothing of the new page.
       const isCurrent = (): boolean => !isStopped && captures === capturesBefore;
@@ -74,6 +77,7 @@ export function operateCamera<Seen>(files: FileStore, { expose, examine, onSampl
       if (isCapturing) return;
       isCapturing = true;
       captures++;
+      pausesToRest = REST_MS / PAUSE_MS;
       await withExposure('photo', keep).finally(() => (isCapturing = false));
     },
     stop: () => void (isStopped = true),

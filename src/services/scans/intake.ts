@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { AppError, failingAs } from '@/domain/errors';
 import type { Quad, Size } from '@/domain/geometry';
 import { FULL_FRAME, MAX_SCAN_PAGES, startingFilter, withPage, type ScanFilter, type ScanPage } from '@/domain/scan';
@@ -34,7 +34,7 @@ export interface Sighting extends Inspection {
   photoSize: Size;
 }
 
-const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
+export const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
 /** 16 megapixels. A larger photo adds nothing to a page, and could exhaust a phone each time that it is decoded. */
 const LARGEST_RAW_PHOTO: Shrinking = { longSide: 4672, quality: 95 };
 
@@ -72,6 +72,7 @@ export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<str
     throw new AppError('tooManyPages', { limit: MAX_SCAN_PAGES[mode] });
   }
   const [small] = await Promise.all([darkroom.shrinkPhoto(photo.location, SMALL_PHOTO), requireFreeSpace(files)]);
+  // These ids sort by time, so the photos alone give the pages' first order.
   const id = uuid();
   const steps = [inspect(engine, small, []), keepPhoto(tools, id, photo.location, small)] as const;
   const [{ isKnown, ...found }] = await Promise.all(steps).catch(async (error: unknown) => {

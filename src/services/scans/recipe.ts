@@ -13,14 +13,14 @@ export type Grade = 'preview' | 'print';
 export const SMALL_PHOTO: Shrinking = { longSide: 1400, quality: 88 };
 
 export const MAX_PAGE_SIDE = 4096;
-const PREVIEW_SIDE = 900;
+const PREVIEW_SIDE = 760;
 const CARD_DPI = 400;
 /** A4 at 200 DPI. A sheet of another shape gets as many pixels. */
 const SHEET_PIXELS = 1654 * 2340;
 /** More than this adds bytes and no detail. B&W is exempt: its edges need the pixels. */
 const MAX_ENLARGEMENT = 2;
 
-const PAPER_CURVE = { boost: 0.4, saturation: 1.3, faintestTint: 0.03, sharpening: 1.4 };
+const PAPER_CURVE = { boost: 0.7, saturation: 1.3, faintestTint: 0.03, sharpening: 0.9 };
 const PICTURE_CURVE = { boost: 0, saturation: 1.1, faintestTint: 0.002, sharpening: 0.6 };
 /** B&W keeps what is at least this share as dark as the page's darkest print. */
 const INK_THRESHOLD = { darkness: 0.33, softness: 0.08 };

@@ -61,6 +61,12 @@ export function writeManifest(files: FileStore, manifest: Manifest | null): Prom
   });
 }
 
+/** Oldest first. */
+export async function listRawPhotos(files: FileStore): Promise<string[]> {
+  const names = (await files.list(SCAN_FOLDER)).filter((name) => name.endsWith('.raw'));
+  return names.sort().map((name) => `${SCAN_FOLDER}/${name}`);
+}
+
 /** Removes the photos that a crash left without a page. */
 export async function removeStrayPhotos(files: FileStore, { pages }: Scan): Promise<void> {
   const kept = new Set(pages.flatMap(({ id }) => photoPaths(id)));

@@ -6,6 +6,7 @@ import type { FileStore } from '../contracts/file-store';
 import type { Library } from '../library/library';
 import { selectRecords } from '../library/records';
 import {
+  listRawPhotos,
   PHOTO_PICKER_FOLDER,
   photoPaths,
   readManifest,
@@ -18,6 +19,8 @@ import {
 /** The one scan in progress. It outlives the app, until it is saved or discarded. */
 export interface ScanStore {
   state: StoreApi<Scan>;
+  /** The photos of a scan whose manifest could not be read at launch, as after a power cut. */
+  orphans: string[];
   /** Shows at once, and resolves when it is stored. A page that is left out loses its photos. */
   change(changes: Partial<Scan>): Promise<void>;
   noteSaving(sizeBytes: number): Promise<void>;
@@ -37,13 +40,17 @@ async function restore(files: FileStore, library: Library): Promise<Scan | undef
     await removeStrayPhotos(files, manifest.scan).catch(ignore);
     return manifest.scan;
   }
-  if (manifest) await writeManifest(files, null);
-  await files.remove(SCAN_FOLDER);
+  await writeManifest(files, null)
+    .then(() => files.remove(SCAN_FOLDER))
+    .catch(ignore);
 }
 
 export async function openScanStore(files: FileStore, library: Library): Promise<ScanStore> {
-  // A scan that cannot be read must not keep the library from opening.
-  const restored = await restore(files, library).catch(ignore);
+  let orphans: string[] = [];
+  const restored = await restore(files, library).catch(async () => {
+    orphans = await listRawPhotos(files).catch(() => []);
+    return undefined;
+  });
   const state = createStore<Scan>(() => restored ?? emptyScan('document'));
   const inTurn = pLimit(1);
 
@@ -56,6 +63,7 @@ export async function openScanStore(files: FileStore, library: Library): Promise
 
   return {
     state,
+    orphans,
     async change(changes) {
       const before = state.getState().pages;
       state.setState(changes);

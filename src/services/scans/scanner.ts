@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { ignore } from '@/domain/ignore';
 import type { Scan } from '@/domain/scan';
 import type { Imaging } from '../contracts/imaging';
 import type { JobTools } from '../jobs/job';
@@ -21,6 +22,9 @@ export async function openScanner({ files, engine, library }: JobTools, imaging:
   const tools = { files, engine, darkroom, store };
   // Pages keep the order of their photos, and none arrives in a scan that has ended.
   const inTurn = pLimit(1);
+  for (const location of store.orphans) {
+    inTurn(() => addPhoto(tools, { location, preferredFilter: 'enhanced' })).catch(ignore);
+  }
   return {
     ...store,
     picture: darkroom.picture,

@@ -5,7 +5,7 @@ import { test as base } from './test';
 /** Adds `showCamera(pixels)`, which puts a picture of FRAME's size before the camera. */
 export const test = base.extend({
   cameraFile: [
-    async ({}, runTests) => {
+    async ({ browserName: _browserName }, runTests) => {
       const camera = fakeCamera();
       await runTests(camera);
       camera.remove();

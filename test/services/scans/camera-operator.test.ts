@@ -31,7 +31,7 @@ test('a double tap during a sample takes one photo after it, and no file is left
   await vi.advanceTimersByTimeAsync(500);
   for (let tap = 0; tap < 2; tap++)
     operator.capture(async (photo) => void kept.push(String(files.contents.get(photo))));
-  await vi.advanceTimersByTimeAsync(1200);
+  await vi.advanceTimersByTimeAsync(1800);
   operator.stop();
   await vi.runAllTimersAsync();
 

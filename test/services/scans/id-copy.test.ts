@@ -1,15 +1,12 @@
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { POINTS_PER_MM } from '@/domain/geometry';
 import { BLUE, findInk, GREEN, RED } from '../../support/ink';
 import { asJpeg, photograph, placedImages, printed } from '../../support/printed-photos';
 import { pageTexts, readPdf } from '../../support/read-pdf';
 import { pick, save, scanningRuntime } from '../../support/scanning';
 
-let front, upright;
-beforeAll(async () => {
-  front = asJpeg(photograph(await printed({ shape: 'card', mark: 'blue', fontSize: 5 })));
-  upright = asJpeg(photograph(await printed({ shape: 'card', mark: 'green', fontSize: 5 }), { turn: Math.PI / 2 }));
-});
+const front = asJpeg(photograph(await printed({ shape: 'card', mark: 'blue', fontSize: 5 })));
+const upright = asJpeg(photograph(await printed({ shape: 'card', mark: 'green', fontSize: 5 }), { turn: Math.PI / 2 }));
 
 async function withBothSides(options) {
   const runtime = await scanningRuntime();

@@ -54,6 +54,21 @@ test.each([
   expect([...seen]).toEqual(states);
 });
 
+test('a scan whose manifest is damaged is rebuilt from its photos, in their order', async () => {
+  const runtime = await scanningRuntime();
+  await pick(
+    runtime,
+    [40, 60, 50].map((width) => makeJpeg({ width })),
+  );
+  runtime.files.contents.set(
+    scanFilesOf(runtime).find((path) => path.endsWith('.json')),
+    Buffer.alloc(0),
+  );
+  const { pages } = await (await restart(runtime)).scanner.settled();
+  expect(pages.map(({ photoSize }) => photoSize.width)).toEqual([40, 60, 50]);
+  expect(await summary(await restart(runtime))).toBe('3, 0');
+});
+
 test('edits survive a restart', async () => {
   const runtime = await scanningRuntime();
   await pick(runtime, [PHOTO, PHOTO]);

@@ -6,14 +6,24 @@ import type { Quad } from '@/domain/geometry';
 import { feel } from '@/services/haptics';
 import { useRuntime } from '@/services/runtime-context';
 import { operateCamera, type CameraOperator, type Exposure } from '@/services/scans/camera-operator';
-import type { Sighting } from '@/services/scans/intake';
+import { SAMPLE, type Sighting } from '@/services/scans/intake';
 import { nextFilter } from '../next-filter';
 import { cardGuideIn, inView } from '../viewfinder';
 
 const EXPOSURES: Record<Exposure, CameraPictureOptions> = {
-  sample: { imageType: 'jpg', quality: 0.5, scale: 0.5, skipProcessing: true, shutterSound: false },
+  sample: { imageType: 'jpg', quality: 0.5, skipProcessing: true, shutterSound: false },
   photo: { imageType: 'jpg', quality: 0.9 },
 };
+
+function exposing(camera: CameraView): (kind: Exposure) => Promise<string> {
+  let sampleScale = 1;
+  return async (kind) => {
+    const scale = kind === 'sample' ? sampleScale : 1;
+    const { uri, width, height } = await camera.takePictureAsync({ ...EXPOSURES[kind], scale });
+    sampleScale = SAMPLE.longSide / Math.max(SAMPLE.longSide, width, height);
+    return uri;
+  };
+}
 
 interface LiveCameraOptions {
   /** Null until it is ready. */
@@ -66,8 +76,7 @@ export function useLiveCamera(options: LiveCameraOptions): Sight & { isCapturing
 
   useEffect(() => {
     if (!camera) return;
-    const expose = async (kind: Exposure): Promise<string> => (await camera.takePictureAsync(EXPOSURES[kind])).uri;
-    const started = operateCamera(files, { expose, examine, onSample });
+    const started = operateCamera(files, { expose: exposing(camera), examine, onSample });
     operator.current = started;
     return () => {
       started.stop();
