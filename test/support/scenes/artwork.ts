@@ -65,11 +65,19 @@ const picture: Block = ({ canvas, random }, { x, y, width, height }) => {
   );
 };
 
+const portrait: Block = ({ canvas, random }, { x, y, width, height }) => {
+  const at = (across: number, down: number) => ({ x: x + across * width, y: y + down * height });
+  if (random.chance(0.6)) canvas.box(x, y, width, height, grey(random.between(150, 240)));
+  canvas.rod(at(0.15, 0.88), at(0.85, 0.88), 0.15 * width, anyColour(random, 20, 120));
+  canvas.rod(at(0.5, 0.35), at(0.5, 0.65), 0.38 * width, grey(random.between(20, 90)));
+  canvas.rod(at(0.5, 0.4), at(0.5, 0.58), 0.24 * width, dim([205, 170, 150], random.between(0.6, 1)));
+};
+
 const blank: Block = () => {};
 
 function page(random: Random, width: number, height: number, letterHeight: number, blocks: Block[]) {
   const canvas = new Canvas(width, height);
-  canvas.box(0, 0, width, height, anyColour(random, random.chance(0.1) ? 195 : 232, 244));
+  canvas.box(0, 0, width, height, anyColour(random, random.chance(0.12) ? 165 : 232, 244));
   const pen = { canvas, random, letterHeight, ink: grey(random.between(15, 160)) };
   const margin = width * random.between(0.05, 0.13);
   for (let y = margin; y < height - margin - 60;) {
@@ -79,7 +87,8 @@ function page(random: Random, width: number, height: number, letterHeight: numbe
       width: width - 2 * margin,
       height: Math.min(random.between(100, 420), height - margin - y),
     };
-    (y === margin ? text : random.pick(blocks))(pen, area);
+    if (y === margin) text(pen, { ...area, width: area.width * random.between(0.3, 1) });
+    else random.pick(blocks)(pen, area);
     y += area.height + 25;
   }
   return canvas;
@@ -89,7 +98,7 @@ function card(random: Random) {
   const canvas = new Canvas(856, 540);
   const [noise, ...tints] = [makeNoise(random), anyColour(random, 190, 245), anyColour(random, 190, 245)];
   canvas.fill((x, y) => dim(mix(tints[0], tints[1], 0.5 + noise(x / 300, y / 300)), 1 + 0.04 * noise(x / 14, y / 14)));
-  const pen = { canvas, random, letterHeight: random.between(16, 26), ink: anyColour(random, 10, 80) };
+  const pen = { canvas, random, letterHeight: random.between(12, 26), ink: grey(random.between(15, 120)) };
   if (random.chance(0.15)) {
     const magneticStripe = grey(random.between(20, 60));
     canvas.box(0, random.between(30, 55), 856, 120, magneticStripe);
@@ -100,7 +109,7 @@ function card(random: Random) {
   if (random.chance(0.5)) canvas.box(25, 25, 150, 100, anyColour(random));
   text({ ...pen, letterHeight: 34 }, { x: 200, y: 30, width: 620, height: 40 });
   const isPortraitLeft = random.chance(0.7);
-  picture(pen, { x: isPortraitLeft ? 35 : 590, y: 150, width: 230, height: 290 });
+  portrait(pen, { x: isPortraitLeft ? 35 : 590, y: 150, width: 230, height: 290 });
   text(pen, { x: isPortraitLeft ? 300 : 40, y: 130, width: random.between(300, 510), height: 310 });
   text(pen, { x: 35, y: random.between(450, 490), width: 790, height: 40 });
   return canvas;
@@ -113,14 +122,15 @@ export const DOCUMENTS = {
       random,
       840,
       1188,
-      random.between(9, 14),
+      random.between(7, 14),
       random.pick([
         [text, text, table, picture],
         [text, table, ruled, blank],
         [ruled, blank, blank],
+        [text, blank, blank, blank],
       ]),
     ),
-  receipt: (random: Random) => page(random, 400, 1000, random.between(12, 20), [text, text, text, blank]),
+  receipt: (random: Random) => page(random, 400, 1000, random.between(9, 20), [text, text, text, blank]),
   card,
 };
 
@@ -148,7 +158,7 @@ export function furnishing(random: Random) {
   const canvas = new Canvas(400, Math.round(random.between(220, 400)));
   const paint = mix(grey(random.between(30, 230)), anyColour(random), random.pick([0.1, 0.7]));
   canvas.fill(random.chance(0.5) ? pickSurface(canvas, random, SURFACES.busy) : () => paint);
-  for (let count = random.pick([0, 0, 3, 8]); count > 0; count--) {
+  for (let count = random.pick([0, 0, 4, 10, 24]); count > 0; count--) {
     const [x, y] = [random.between(0, 350), random.between(0, canvas.height)];
     canvas.box(x, y, random.pick([4, 30, 150]), random.pick([4, 30, 150]), dim(paint, random.between(0.2, 1.1)));
   }

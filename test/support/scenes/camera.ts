@@ -11,7 +11,7 @@ function blur({ data }: Canvas, stride: number, amount: number) {
 /** What a camera adds: soft focus, uneven and tinted light, and noise. Poor light adds more of each. */
 export function expose(photo: Canvas, random: Random, isPoorLight: boolean) {
   const { data, width, height } = photo;
-  for (const amount of isPoorLight ? random.pick([[0.15], [0.25], [0.25, -0.7], [0.33, 0.33]]) : [0.25]) {
+  for (const amount of isPoorLight ? random.pick([[0.15], [0.25], [0.25, -0.7], [0.33, 0.33, 0.33]]) : [0.25]) {
     blur(photo, 4, amount);
     blur(photo, 4 * width, amount);
   }

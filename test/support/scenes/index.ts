@@ -5,7 +5,7 @@ import { DOCUMENTS } from './artwork';
 import { expose } from './camera';
 import { Canvas } from './canvas';
 import { cornersOf, lay, type Pose } from './placing';
-import { addCables, addClutter, addFingers, addFurniture, addKeyboard, addPapers, addShadow } from './props';
+import { addCables, addClutter, addFingers, addFurniture, addGlare, addKeyboard, addPapers, addShadow } from './props';
 import { makeRandom, type Random } from './random';
 import { pickSurface, SURFACES } from './surfaces';
 
@@ -19,6 +19,7 @@ export const HAZARDS = [
   'cornerOut',
   'furniture',
   'shadow',
+  'glare',
   'curl',
 ] as const;
 
@@ -54,13 +55,14 @@ function choosePose(photo: Canvas, random: Random, artwork: Canvas, hazards: Haz
   const pose = { centre, turn, pitch: wobble(0.15, 0.55), yaw: wobble(0.1, 0.3), scale: photo.unit / artwork.unit };
   const isOutside = ({ x, y }: Point) => x < 0 || y < 0 || x > photo.width || y > photo.height;
   while (cornersOf(photo, artwork, pose).some(isOutside)) pose.scale *= 0.98;
-  const fill = hazards.includes('cornerOut') ? random.between(1.06, 1.2) : 0.8 + wobble(0.06, 0.2);
+  const fill = hazards.includes('cornerOut') ? random.between(1.06, 1.2) : 0.8 + wobble(0.06, 0.24);
   return { ...pose, scale: pose.scale * fill };
 }
 
 function shoot(photo: Canvas, random: Random, hazards: Hazard[] = []) {
   if (hazards.includes('cables')) addCables(photo, random);
   if (hazards.includes('shadow')) addShadow(photo, random);
+  if (hazards.includes('glare')) addGlare(photo, random);
   expose(photo, random, hazards.length > 0);
   return toPixels(photo);
 }
@@ -102,7 +104,10 @@ export function makeEmptyScene(seed: number, options: SceneOptions = {}): Pixels
   return shoot(setDesk(random, { ...options, hazards }), random, hazards);
 }
 
-/** A page with no border, as a screenshot or a flatbed gives it: text, tables and pictures on plain paper. */
+/** A page with no border, as a screenshot, a flatbed or a close-up gives it: text, tables and pictures on plain paper. */
 export function makeFlatPage(seed: number): Pixels {
-  return toPixels(DOCUMENTS.sheet(makeRandom(seed)));
+  const random = makeRandom(seed);
+  const page = DOCUMENTS.sheet(random);
+  if (random.chance(0.6)) expose(page, random, random.chance(0.5));
+  return toPixels(page);
 }

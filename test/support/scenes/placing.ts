@@ -61,7 +61,7 @@ export function lay(photo: Canvas, random: Random, artwork: Canvas, pose: Pose, 
     return (radius - (dx > 0 && dy > 0 ? Math.hypot(dx, dy) : Math.max(dx, dy))) * pose.scale;
   };
   const colourOf = ({ x, y }: Point) => artwork.colourAt(x + halfWidth, y + halfHeight);
-  const lift = photo.unit * random.between(0.002, 0.008);
+  const lift = photo.unit * random.between(0.002, 0.008 + curl / 2);
   const shadow = {
     x: lift * random.between(-1, 1),
     y: lift * random.between(-1, 1),

@@ -58,11 +58,9 @@ export function addKeyboard(photo: Canvas, random: Random) {
 export function addPapers(photo: Canvas, random: Random) {
   for (let count = random.pick([1, 2, 3]); count > 0; count--) {
     const angle = anyAngle(random);
-    const centre = {
-      x: photo.width * (0.5 + 0.45 * Math.cos(angle)),
-      y: photo.height * (0.5 + 0.45 * Math.sin(angle)),
-    };
-    drop(photo, random, DOCUMENTS.sheet(random), centre, random.between(0.45, 0.8));
+    const { x, y } = step({ x: 0.5, y: 0.5 }, angle, random.between(0.25, 0.5));
+    const centre = { x: x * photo.width, y: y * photo.height };
+    drop(photo, random, DOCUMENTS.sheet(random), centre, random.between(0.55, 1));
   }
 }
 
@@ -117,5 +115,15 @@ export function addShadow(photo: Canvas, random: Random) {
   photo.fill((x, y) => {
     const inside = radius - Math.sqrt((x - centre.x) ** 2 + (y - centre.y) ** 2);
     return dim(photo.colourAt(x, y), 1 - depth * coverage(inside, softness));
+  });
+}
+
+/** A lamp's reflection, which can wash out part of an edge. */
+export function addGlare(photo: Canvas, random: Random) {
+  const centre = step(middleOf(photo), anyAngle(random), photo.unit * random.between(0.1, 0.4));
+  const [across, down] = [0, 1].map(() => photo.unit * random.between(0.06, 0.22));
+  photo.around([centre], 2.5 * Math.max(across, down), (x, y) => {
+    const strength = Math.exp(-(((x - centre.x) / across) ** 2) - ((y - centre.y) / down) ** 2);
+    photo.blend(x, y, grey(255), 0.9 * strength);
   });
 }

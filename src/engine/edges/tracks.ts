@@ -1,0 +1,131 @@
+import { clamp, type Size } from '@/domain/geometry';
+import { pointOn, type Line } from './line-fit';
+import { patchAt } from './patches';
+import { contrast, indexAt, isInFrame } from './planes';
+import type { Survey } from './survey';
+import { TRACED } from './trace';
+
+/** A line with running totals of the evidence along it, so that any stretch is judged by a subtraction. */
+export interface Track {
+  /** Starts at station 0, outside the photo. */
+  line: Line;
+  /** One of the photo's own four borders, which stand in for sides that are out of the frame. */
+  isFrame: boolean;
+  lastStation: number;
+  totals: Float32Array;
+}
+
+/** What is counted at each station. All but `lighter` run from 0 to 1. */
+export const TALLY = {
+  /** It is within the photo. */
+  seen: 0,
+  /** An edge runs alongside, within three pixels. */
+  traced: 1,
+  /** That edge is right on the line. */
+  straight: 2,
+  /** That edge could be a sheet's: it parts two colours, or has no print around it. */
+  support: 3,
+  /** That edge parts two very different colours. */
+  bold: 4,
+  /** 1 where the right is lighter than the left, and -1 where it is darker. */
+  lighter: 5,
+} as const;
+
+type Tally = (typeof TALLY)[keyof typeof TALLY];
+
+const TALLIES = Object.keys(TALLY).length;
+/** In pixels. */
+export const STATION_SPACING = 3;
+/** Colours are read this far to each side, clear of the edge's blur. */
+export const FLANK = 3.5;
+/** The stations beyond a corner in which an edge counts as running on. The nearest are left for blur. */
+export const PAST_CORNER = { near: 2, far: 9 };
+const STRAIGHTNESS_BY_OFFSET = [1, 1, 0.6, 0];
+/** The tangent of the angle by which an edge may differ from the line. */
+const MAX_SLANT = 0.4;
+/** White paper on pale wood has about this much. */
+const CLEAR_CONTRAST = 500;
+/** What an edge with the same colour on both sides is worth, away from print. */
+const HAIRLINE_SUPPORT = 0.7;
+
+/** From 0 to 1. It rises steeply at first, since even a faint step is good evidence. */
+export const clarityOf = (step: number): number => Math.sqrt(Math.min(1, step / CLEAR_CONTRAST));
+
+/** The distance in pixels to the nearest traced edge that runs along the line, or -1. */
+function offsetOfEdge({ planes, gradients: { across, down }, marks }: Survey, { dx, dy }: Line, pixel: number): number {
+  const sideways = Math.abs(dx) > Math.abs(dy) ? planes.width : 1;
+  for (let tries = 1; tries < 2 * STRAIGHTNESS_BY_OFFSET.length; tries++) {
+    const offset = tries >> 1;
+    const i = tries & 1 ? pixel + offset * sideways : pixel - offset * sideways;
+    if (i < 0 || i >= marks.length || marks[i] !== TRACED) continue;
+    if (Math.abs(across[i] * dx + down[i] * dy) < MAX_SLANT * Math.abs(down[i] * dx - across[i] * dy)) return offset;
+  }
+  return -1;
+}
+
+function measureStation(survey: Survey, { line, totals }: Track, at: number, x: number, y: number): void {
+  const { planes, patches } = survey;
+  const { dx, dy } = line;
+  const right = indexAt(planes, x - FLANK * dy, y + FLANK * dx);
+  const left = indexAt(planes, x + FLANK * dy, y - FLANK * dx);
+  totals[at + TALLY.lighter] = clamp((planes.paper[right] - planes.paper[left]) / 30, -1, 1);
+  const offset = offsetOfEdge(survey, line, indexAt(planes, x, y));
+  if (offset < 0) return;
+  const step = contrast(planes, right, left);
+  const clarity = clarityOf(step);
+  const print = Math.max(
+    patchAt(patches, x - 7 * dy, y + 7 * dx).print,
+    patchAt(patches, x + 7 * dy, y - 7 * dx).print,
+  );
+  const asHairline = HAIRLINE_SUPPORT * (1 - 0.6 * print);
+  totals[at + TALLY.traced] = 1;
+  totals[at + TALLY.straight] = STRAIGHTNESS_BY_OFFSET[offset];
+  totals[at + TALLY.support] = (0.6 + 0.4 * STRAIGHTNESS_BY_OFFSET[offset]) * (clarity + (1 - clarity) * asHairline);
+  totals[at + TALLY.bold] = Math.min(1, step / CLEAR_CONTRAST);
+}
+
+function toTrack(survey: Survey, through: Line, isFrame: boolean): Track {
+  const { width, height } = survey.planes;
+  const { dx, dy } = through;
+  // Long enough to reach corners that lie outside the photo.
+  const length = 1.5 * Math.hypot(width, height);
+  const lastStation = Math.ceil(length / STATION_SPACING);
+  const start = pointOn(through, (width / 2 - through.x) * dx + (height / 2 - through.y) * dy - length / 2);
+  const totals = new Float32Array((lastStation + 1) * TALLIES);
+  const track = { line: { x: start.x, y: start.y, dx, dy }, isFrame, lastStation, totals };
+  for (let station = 1; station <= lastStation; station++) {
+    const x = start.x + (station - 0.5) * STATION_SPACING * dx;
+    const y = start.y + (station - 0.5) * STATION_SPACING * dy;
+    if (!isInFrame(survey.planes, x, y)) continue;
+    totals[station * TALLIES + TALLY.seen] = 1;
+    if (!isFrame) measureStation(survey, track, station * TALLIES, x, y);
+  }
+  for (let i = TALLIES; i < totals.length; i++) totals[i] += totals[i - TALLIES];
+  return track;
+}
+
+/** Clockwise. Pixels' centres are whole numbers, so the borders lie half a pixel out. */
+const bordersOf = ({ width, height }: Size): Line[] => [
+  { x: 0, y: -0.5, dx: 1, dy: 0 },
+  { x: width - 0.5, y: 0, dx: 0, dy: 1 },
+  { x: 0, y: height - 0.5, dx: -1, dy: 0 },
+  { x: -0.5, y: 0, dx: 0, dy: -1 },
+];
+
+export function toTracks(survey: Survey, lines: Line[]): Track[] {
+  return [
+    ...lines.map((line) => toTrack(survey, line, false)),
+    ...bordersOf(survey.planes).map((line) => toTrack(survey, line, true)),
+  ];
+}
+
+/** Negative when `to` comes before `from`. */
+export function total({ totals, lastStation }: Track, tally: Tally, from: number, to: number): number {
+  return totals[clamp(to, 0, lastStation) * TALLIES + tally] - totals[clamp(from, 0, lastStation) * TALLIES + tally];
+}
+
+/** The mean over the stations that are within the photo, or `unseen` if none is. */
+export function share(track: Track, tally: Tally, from: number, to: number, unseen = 0): number {
+  const seen = total(track, TALLY.seen, from, to);
+  return seen ? total(track, tally, from, to) / seen : unseen;
+}
