@@ -104,7 +104,7 @@ export function quartersOf(pixels, tolerance = 12) {
 /** A JPEG or PNG as MuPDF decodes it: RGB rows, and the resolution that it states. */
 export function readImage(bytes) {
   const image = new mupdf.Image(bytes);
-  const pixmap = image.toPixmap();
+  const pixmap = image.toPixmap().convertToColorSpace(DeviceRGB, true);
   const step = pixmap.getNumberOfComponents();
   const data = Buffer.from(pixmap.getPixels()).filter((_, at) => at % step < 3);
   return { width: image.getWidth(), height: image.getHeight(), dpi: image.getXResolution(), data };

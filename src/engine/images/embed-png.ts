@@ -33,7 +33,7 @@ function rowsStream(context: PDFContext, rows: DeflatedRows, colorSpace: PDFObje
 }
 
 function deflateRows(pixels: Pixels, channels: Channels): DeflatedRows {
-  const data = zlibSync(predictedRows(pixels, channels), { level: 3 });
+  const data = zlibSync(predictedRows(pixels, channels), { level: 1 });
   return { width: pixels.width, height: pixels.height, data, channels: channels.count, bitDepth: 8 };
 }
 
