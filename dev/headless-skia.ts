@@ -3,8 +3,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSki
 import { rasterKit, type SkiaApi, type SkiaKit } from '@/services/imaging/kit';
 
 /** Skia on CanvasKit, with no React Native. */
-export async function loadHeadlessSkia(): Promise<SkiaKit> {
-  await LoadSkiaWeb();
+export async function loadHeadlessSkia(options?: Parameters<typeof LoadSkiaWeb>[0]): Promise<SkiaKit> {
+  await LoadSkiaWeb(options);
   // The headless entry has a second copy of the library's types.
   return rasterKit({ ...headless, ...headless.getSkiaExports() } as unknown as SkiaApi);
 }

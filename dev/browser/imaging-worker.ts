@@ -37,7 +37,8 @@ function onWebGl(kit: SkiaKit): SkiaKit {
   };
 }
 
-const raster = loadHeadlessSkia();
+// The worker is named after the address of CanvasKit's WebAssembly.
+const raster = loadHeadlessSkia({ locateFile: () => self.name });
 const loading = raster.then(onWebGl).catch(() => raster);
 
 const worker: ImagingWorker = {

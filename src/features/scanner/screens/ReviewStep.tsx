@@ -9,6 +9,7 @@ import { AccessNotice } from '@/components/tool/AccessNotice';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import type { ScanPage } from '@/domain/scan';
 import { layOutSheets } from '@/domain/scan-layout';
+import { useAccess } from '@/services/access/hooks';
 import { PageActions } from '../components/PageActions';
 import { PageAdvice } from '../components/PageAdvice';
 import { PagePicture } from '../components/PagePicture';
@@ -31,6 +32,7 @@ export function ReviewStep({ page, goTo, onSave, onClose }: ReviewStepProps): Re
   const { t } = useTranslation(['scanner', 'common']);
   const { outline } = usePalette();
   const { mode, pages } = useScan();
+  const { verdict } = useAccess(TOOL_OF_MODE[mode]);
   usePrintingAhead(pages);
   const isCard = mode === 'idCard';
   const index = pages.indexOf(page);
@@ -77,7 +79,7 @@ export function ReviewStep({ page, goTo, onSave, onClose }: ReviewStepProps): Re
         </ThumbnailStrip>
       )}
       <View style={layout.footer}>
-        <AccessNotice tool={TOOL_OF_MODE[mode]} />
+        {verdict !== 'allowed' && <AccessNotice tool={TOOL_OF_MODE[mode]} />}
         <Button label={t('common:save')} onPress={onSave} />
       </View>
     </>
