@@ -32,9 +32,16 @@ function rowsStream(context: PDFContext, rows: DeflatedRows, colorSpace: PDFObje
   });
 }
 
-function deflateRows(pixels: Pixels, channels: Channels): DeflatedRows {
+/** An image XObject of those channels of the pixels. */
+export function losslessStream(
+  context: PDFContext,
+  pixels: Pixels,
+  channels: Channels,
+  colorSpace: PDFObject = colorSpaceFor(context, channels.count),
+): PDFRawStream {
+  const { width, height } = pixels;
   const data = zlibSync(predictedRows(pixels, channels), { level: 1 });
-  return { width: pixels.width, height: pixels.height, data, channels: channels.count, bitDepth: 8 };
+  return rowsStream(context, { width, height, data, channels: channels.count, bitDepth: 8 }, colorSpace);
 }
 
 function dataOf(chunks: PngChunk[], wanted: string): Uint8Array {
@@ -62,11 +69,9 @@ export async function pngStream(context: PDFContext, bytes: Uint8Array, header: 
   const needsMask = !isOpaque(pixels);
 
   if (needsMask || colorType & USES.alpha || bitDepth > 8 || header.isInterlaced || header.orientation !== 1) {
-    const stream = rowsStream(context, deflateRows(pixels, channels), colorSpace);
-    if (needsMask) {
-      const mask = rowsStream(context, deflateRows(pixels, CHANNELS.alpha), colorSpaceFor(context, 1));
-      stream.dict.set(PDFName.of('SMask'), context.register(mask));
-    }
+    const stream = losslessStream(context, pixels, channels, colorSpace);
+    if (needsMask)
+      stream.dict.set(PDFName.of('SMask'), context.register(losslessStream(context, pixels, CHANNELS.alpha)));
     return stream;
   }
   const rows = { width, height, bitDepth, data: dataOf(chunks, 'IDAT'), channels: channels.count };
