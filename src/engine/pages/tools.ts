@@ -86,8 +86,12 @@ export function splitPdf({ source: input, files }: SplitInput, report?: ReportPr
 
 export function organizePdf({ source, order }: OrganizeInput, report?: ReportProgress): Promise<SavedPdf> {
   return failingAs('damagedPdf', async () => {
-    const { doc: before, protection } = await openPdf(source);
-    const doc = await assemble([{ source: toSource(before), choices: order }], { keepsAttachments: true });
+    const { doc: before, protection, shownPages } = await openPdf(source);
+    // A page that the screen never showed was not deleted.
+    const unseen = new Set(pagesIn([{ first: shownPages + 1, last: before.getPageCount() }]));
+    order.forEach(({ page }) => unseen.delete(page));
+    const choices = [...order, ...Array.from(unseen, (page) => ({ page }))];
+    const doc = await assemble([{ source: toSource(before), choices }], { keepsAttachments: true });
     return savePdf({ doc, protection }, report);
   });
 }

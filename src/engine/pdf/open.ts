@@ -14,7 +14,12 @@ export interface OpenedPdf {
   protection: Protection | null;
 }
 
-const parsedAhead = new WeakMap<Uint8Array, Promise<OpenedPdf>>();
+interface LoadedPdf extends OpenedPdf {
+  /** How many of its pages the viewer shows. That is fewer than it has if the file counts them too low. */
+  shownPages: number;
+}
+
+const parsedAhead = new WeakMap<Uint8Array, Promise<LoadedPdf>>();
 
 const TAIL_BYTES = 2048;
 
@@ -37,12 +42,16 @@ async function readPlain(bytes: Uint8Array): Promise<PDFDocument | null> {
   }
 }
 
-function load(source: PdfSource): Promise<OpenedPdf> {
+function load(source: PdfSource): Promise<LoadedPdf> {
   return failingAs('damagedPdf', async () => {
     checkPdfBytes(source.bytes);
     const plain = source.password || looksUpdated(source.bytes) ? null : await readPlain(source.bytes);
-    if (plain) return { doc: plain, protection: null };
-    return withPdfium(source, async (shown) => ({ doc: await readThroughPdfium(shown), protection: shown.protection }));
+    if (plain) return { doc: plain, protection: null, shownPages: plain.getPageCount() };
+    return withPdfium(source, async (shown) => ({
+      doc: await readThroughPdfium(shown),
+      protection: shown.protection,
+      shownPages: shown.pageCount,
+    }));
   });
 }
 
@@ -54,9 +63,9 @@ export async function parseAhead({ source }: { source: PdfSource }): Promise<voi
 }
 
 /** The caller's own copy of the document, decrypted and free to change. */
-export async function openPdf(source: PdfSource): Promise<OpenedPdf> {
+export async function openPdf(source: PdfSource): Promise<LoadedPdf> {
   const loading = parsedAhead.get(source.bytes) ?? load(source);
   parsedAhead.delete(source.bytes);
-  const { doc, protection } = await loading;
-  return { doc, protection: source.dropProtection ? null : protection };
+  const loaded = await loading;
+  return source.dropProtection ? { ...loaded, protection: null } : loaded;
 }

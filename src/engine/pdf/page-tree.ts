@@ -1,6 +1,6 @@
-import { PDFName, PDFPageLeaf, PDFPageTree, PDFRef, type PDFDict, type PDFDocument } from 'pdf-lib';
+import { PDFName, PDFPageLeaf, PDFPageTree, PDFRef, type PDFDict, type PDFDocument, type PDFObject } from 'pdf-lib';
 import { PAPER_POINTS, type Size } from '@/domain/geometry';
-import { dictAt, isDict, itemsAt, keyOf, numberAt, valueAt } from './objects';
+import { dictAt, entriesAt, isDict, itemsAt, keyOf, nameAt, numberAt, valueAt } from './objects';
 
 const INHERITED = PDFPageLeaf.InheritableEntries.map(keyOf);
 
@@ -57,12 +57,31 @@ export function setPages({ context, catalog }: PDFDocument, pages: PDFRef[]): vo
   catalog.set(keyOf('Pages'), treeRef);
 }
 
-/** Replaces an unsound tree with the pages that a reader found in it. One that it could not read was shown blank. */
-export function rebuildPageTree(doc: PDFDocument, objectNumbers: number[]): void {
+/** Every page that the tree leads to, whatever its counts say. */
+function listedPages({ context, catalog }: PDFDocument): PDFRef[] {
+  const seen = new Set<PDFDict>();
+  const pagesUnder = (entry: PDFObject | undefined): PDFRef[] => {
+    const node = context.lookup(entry);
+    if (!isDict(node) || seen.has(node)) return [];
+    seen.add(node);
+    if (valueAt(node, 'Kids')) return entriesAt(node, 'Kids').flatMap(pagesUnder);
+    if (nameAt(node, 'Type') !== 'Page' && !valueAt(node, 'Contents')) return [];
+    return [entry instanceof PDFRef ? entry : context.register(node)];
+  };
+  return pagesUnder(catalog.get(keyOf('Pages')));
+}
+
+/**
+ * Replaces an unsound tree with the pages that the viewer found in it. One that it could not read was shown blank.
+ * It stops at the tree's count, so the pages past a count that is too low follow.
+ */
+export function rebuildPageTree(doc: PDFDocument, shownObjectNumbers: number[]): void {
   const { context } = doc;
+  const shown = shownObjectNumbers.map((number) => PDFRef.of(number));
+  const unseen = new Set(listedPages(doc));
+  shown.forEach((ref) => unseen.delete(ref));
   const used = new Set<PDFRef>();
-  const pages = objectNumbers.map((number) => {
-    const ref = PDFRef.of(number);
+  const pages = [...shown, ...unseen].map((ref) => {
     const page = context.lookup(ref);
     if (!isDict(page)) return context.register(context.obj({ MediaBox: boxOf(PAPER_POINTS.a4), Resources: {} }));
     settleInheritance(page);

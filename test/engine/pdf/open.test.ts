@@ -1,5 +1,6 @@
 import { PDFRef } from 'pdf-lib';
 import { expect, test } from 'vitest';
+import { organizePdf } from '@/engine/pages/tools';
 import { openPdf } from '@/engine/pdf/open';
 import { parsePdf } from '@/engine/pdf/parse';
 import { savePdf } from '@/engine/pdf/save';
@@ -72,7 +73,6 @@ test.each([
     }),
     'One,Two',
   ],
-  ['a count that is too low', written({ 2: tree('3 0 R 4 0 R', 1) }), 'One'],
   ['a count that is too high', written({ 2: tree('3 0 R 4 0 R', 3) }), 'One,Two,'],
   ['a page that is listed twice', written({ 2: tree('3 0 R 4 0 R 3 0 R', 3) }), 'One,Two,One'],
   ['a page that is missing', written({ 2: tree('3 0 R 9 0 R 4 0 R', 3) }), 'One,,Two'],
@@ -84,6 +84,21 @@ test.each([
   expect(holdsText(bytes, '(Two)', PASSWORD)).toBe(texts.includes('Two'));
   expect(readPdf(bytes, PASSWORD).getMetaData('info:Title')).toBe('Lease');
   expect(facts.pageCount).toBe(await withPdfium({ bytes: bytesOf(file) }, (shown) => shown.pageCount));
+});
+
+const UNDERCOUNTED = written({ 2: tree('3 0 R 4 0 R', 1) });
+
+test.each([
+  ['the top of its tree', UNDERCOUNTED],
+  ['every level', written({ 2: tree('8 0 R', 1), 8: '<</Type/Pages/Parent 2 0 R/Kids[3 0 R 4 0 R]/Count 1>>' })],
+])('a file that counts too few pages at %s keeps them all', async (_, file) => {
+  const { bytes, facts } = await resave(file);
+  expect([pageTexts(bytes, PASSWORD).join(), facts.pageCount]).toEqual(['One,Two', 2]);
+});
+
+test('organizing keeps the pages that the viewer never showed', async () => {
+  const { bytes } = await organizePdf({ source: { bytes: bytesOf(UNDERCOUNTED) }, order: [{ page: 1, turn: 90 }] });
+  expect(pageTexts(bytes).join()).toBe('One,Two');
 });
 
 // Readers differ on an object that is freed while a page still refers to it.
