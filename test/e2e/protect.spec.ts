@@ -109,7 +109,7 @@ test('Remove protection asks for the password even when the document is open', a
 
 test('a digitally signed document is never replaced', async ({ page }) => {
   const signed = await makePdf({
-    objectStreams: false,
+    useObjectStreams: false,
     change: (doc) =>
       doc.catalog.set(PDFName.of('Perms'), doc.context.obj({ DocMDP: { Type: 'Sig', ByteRange: [0, 1, 2, 3] } })),
   });

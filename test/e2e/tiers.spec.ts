@@ -1,7 +1,8 @@
 import { format } from 'date-fns';
 import { makePdf } from '../support/make-pdf';
-import { button, field, heading, launch, openTab, openToolWith } from './support/app';
+import { button, field, heading, launch, openTab, openTool, openToolWith } from './support/app';
 import { PASSWORD, typeNewPassword } from './support/protect';
+import { capturePages, openScanner, saveScan } from './support/scanner';
 import { expect, test } from './support/test';
 
 const usage = (counts) => ({ date: format(new Date(), 'yyyy-MM-dd'), scansSaved: 0, securityOps: 0, ...counts });
@@ -18,6 +19,66 @@ async function setVendor(page, vendor, behaviour) {
   await page.getByRole('radiogroup', { name: vendor }).getByRole('radio', { name: behaviour }).click();
   await button(page, 'Close').click();
 }
+
+const BY_HAND = { autoCapture: false };
+const OFFLINE_MESSAGE = 'Connect or upgrade to PRO for offline use';
+
+test('acceptance 3: the sixth scan of a day opens the Paywall, and its pages are still there afterwards', async ({
+  page,
+}) => {
+  await launch(page, { tier: 'free', settings: BY_HAND, dev: { usage: usage({ scansSaved: 5 }) } });
+  await openScanner(page);
+  await capturePages(page, 2);
+  await saveScan(page);
+  await expect(subscribe(page)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Page 2 of 2')).toBeVisible();
+
+  await saveScan(page);
+  await subscribe(page).click();
+  await expect(heading(page, 'Saved')).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByText(/^2 pages/).filter({ visible: true })).toBeVisible();
+});
+
+test('acceptance 12: offline, PRO scans and protects, and sees no ad', async ({ page, context }) => {
+  await launch(page, { settings: BY_HAND });
+  // The browser fetches its stand-in for Skia's thread here. A phone has Skia built in.
+  await openScanner(page);
+  await capturePages(page, 1);
+  await context.setOffline(true);
+  await saveScan(page);
+  await button(page, 'Done').click({ timeout: 90_000 });
+  for (let job = 0; job < 2; job++) {
+    await startProtect(page);
+    await button(page, 'Protect').click();
+    await button(page, 'Done').click();
+  }
+  await openTab(page, 'Files');
+  await expect(page.getByRole('img', { name: 'Protected' })).toHaveCount(2);
+  await expect(page.getByText(/^Placeholder/)).toHaveCount(0);
+});
+
+test('acceptance 12: offline, a free user is told to connect or upgrade before scanning, and keeps the page tools', async ({
+  page,
+  context,
+}) => {
+  await launch(page, { tier: 'free', settings: BY_HAND });
+  await context.setOffline(true);
+  await context.grantPermissions(['camera']);
+  await openTool(page, 'Scan', 'Scan document');
+  await expect(page.getByRole('tablist')).toBeHidden();
+  await expect(shown(page, OFFLINE_MESSAGE)).toBeVisible();
+
+  await page.getByRole('button', { name: /^Close/ }).click();
+  await startProtect(page);
+  await button(page, 'Protect').click();
+  await expect(page.getByRole('alert')).toHaveText(OFFLINE_MESSAGE);
+  for (const step of ['Back', 'Discard']) await button(page, step).click();
+  await openToolWith(page, 'Pages', 'Split or extract', { 'Report.pdf': await makePdf({ pages: 3 }) });
+  await field(page, 'Pages').fill('2');
+  await page.getByRole('button', { name: /^(Extract|Split)/ }).click();
+  await expect(heading(page, 'Saved')).toBeVisible();
+});
 
 test('the fourth security use opens the Paywall, keeps the work, and is saved after a purchase', async ({ page }) => {
   await launch(page, { tier: 'free', dev: { usage: usage({ securityOps: 3 }), showsPanel: true } });
@@ -64,7 +125,7 @@ test('a stalled vendor counts as offline, and the app asks again when it returns
 
   await page.clock.setSystemTime(Date.now() + 7_200_000);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(shown(page, 'Connect or upgrade to PRO for offline use')).toBeVisible();
+  await expect(shown(page, OFFLINE_MESSAGE)).toBeVisible();
   await expect(button(page, 'Remove hidden data')).toBeHidden();
 });
 

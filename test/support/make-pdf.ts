@@ -1,15 +1,8 @@
 import * as mupdf from 'mupdf';
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
-/** Page n shows "<marker> n". `change(doc)` may add anything else. */
-export async function makePdf({
-  pages = 1,
-  marker = 'Page',
-  size = [595, 842],
-  rotate = 0,
-  objectStreams = true,
-  change,
-} = {}) {
+/** Page n shows "<marker> n". `change(doc)` may add anything else. Other options go to pdf-lib's `save`. */
+export async function makePdf({ pages = 1, marker = 'Page', size = [595, 842], rotate = 0, change, ...saving } = {}) {
   const doc = await PDFDocument.create();
   const font = await doc.embedFont(StandardFonts.Helvetica);
   for (let number = 1; number <= pages; number++) {
@@ -18,7 +11,7 @@ export async function makePdf({
     page.setRotation(degrees(rotate));
   }
   await change?.(doc, font);
-  return doc.save({ useObjectStreams: objectStreams });
+  return doc.save(saving);
 }
 
 /** Encrypted by MuPDF. With no password, the file is only restricted. */

@@ -61,6 +61,7 @@ export function openJob(
 ): { job: Job; cleanUp(): Promise<unknown> } {
   const uploads: BytesHandle[] = [];
   const leftovers = new Set<string>();
+  let hasEnded = false;
   let part = { index: 0, count: 1 };
 
   function begin(step: JobStep): ReportProgress {
@@ -73,6 +74,8 @@ export function openJob(
   }
 
   function keep(handle: BytesHandle): BytesHandle {
+    // Of uploads made side by side, one may arrive after another has failed the job.
+    if (hasEnded) engine.release(handle);
     uploads.push(handle);
     return handle;
   }
@@ -119,6 +122,7 @@ export function openJob(
   };
 
   function cleanUp(): Promise<unknown> {
+    hasEnded = true;
     worker.end();
     uploads.forEach(engine.release);
     return Promise.allSettled([...leftovers].map((location) => files.remove(location)));
