@@ -14,7 +14,6 @@ export const photos: Photos = {
     return (await onErrand(() => requestPermissionsAsync(WRITE_ONLY, []))).granted;
   },
   async add(path) {
-    // Android takes the type from the address's ending, and finds none in a name that holds one of these.
-    await Asset.create(toUri(path).replace(/[!'~]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`));
+    await Asset.create(toUri(path));
   },
 };

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -6,6 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
 import type { PickedFile } from '@/domain/routes';
 import { onErrand } from './errands';
 
@@ -22,18 +24,22 @@ export const PHOTO_OPTIONS: ImagePickerOptions = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+/** iOS always makes a copy of its own, and deletes it about a minute later. This moves it to where Android's are. */
+async function keep({ uri, name }: PickedFile): Promise<PickedFile> {
+  if (Platform.OS !== 'ios') return { uri, name };
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  folder.create({ idempotent: true });
+  const kept = new File(folder, uuid());
+  await new File(uri).move(kept);
+  return { uri: kept.uri, name };
+}
+
 /** None if the user cancels. */
 export async function pickFiles(mimeTypes: string[], { multiple = false } = {}): Promise<PickedFile[]> {
-  // iOS always makes a copy of its own. Asked for another, it never tells where the first one is.
   const { assets } = await onErrand(() =>
-    getDocumentAsync({
-      type: mimeTypes,
-      multiple,
-      copyToCacheDirectory: Platform.OS !== 'ios',
-      base64: false,
-    }),
+    getDocumentAsync({ type: mimeTypes, multiple, copyToCacheDirectory: Platform.OS !== 'ios', base64: false }),
   );
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  return Promise.all((assets ?? []).map(keep));
 }
 
 export function photosOf({ assets }: ImagePickerResult): PickedFile[] {
