@@ -1,14 +1,16 @@
 import { Asset } from 'expo-asset';
 import { readAsStringAsync } from 'expo-file-system/legacy';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { ignore } from '@/domain/ignore';
 import type { EngineHostProps } from '@/services/contracts/engine-host';
 import enginePage from '../../assets/generated/engine.html';
 
 /** Only names the page's origin. Nothing is fetched from it. */
 const BASE_URL = 'https://localhost/';
-const RETRY_MS = 2000;
+/** A page that cannot be read, or that the WebView cannot run, reports nothing. Work must not wait for it for ever. */
+const PATIENCE_MS = 20_000;
 
 async function readPage(): Promise<string> {
   const { localUri, uri } = await Asset.fromModule(enginePage).downloadAsync();
@@ -17,11 +19,11 @@ async function readPage(): Promise<string> {
 
 export function EngineHost({ channelRef, onMessage, onStop }: EngineHostProps): ReactNode {
   const [source, setSource] = useState<{ html: string; baseUrl: string }>();
+  const watchdog = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
-    readPage().then(
-      (html) => setSource({ html, baseUrl: BASE_URL }),
-      () => setTimeout(onStop, RETRY_MS),
-    );
+    watchdog.current = setTimeout(onStop, PATIENCE_MS);
+    readPage().then((html) => setSource({ html, baseUrl: BASE_URL }), ignore);
+    return () => clearTimeout(watchdog.current);
   }, [onStop]);
   if (!source) return null;
   return (
@@ -29,7 +31,10 @@ export function EngineHost({ channelRef, onMessage, onStop }: EngineHostProps): 
       <WebView
         ref={channelRef as Ref<WebView>}
         source={source}
-        onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+        onMessage={({ nativeEvent }) => {
+          clearTimeout(watchdog.current);
+          onMessage(nativeEvent.data);
+        }}
         onRenderProcessGone={onStop}
         onContentProcessDidTerminate={onStop}
         // An address outside this list would open in the system's browser, so all are listed and then refused.
