@@ -69,5 +69,6 @@ module.exports = {
     ['expo-localization', { supportedLocales: LANGUAGES }],
     'expo-local-authentication',
     './plugins/with-android-privacy',
+    './plugins/with-latest-intent',
   ],
 };
