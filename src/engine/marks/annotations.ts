@@ -1,8 +1,7 @@
 import { PDFDict, PDFName, PDFStream, type PDFObject } from 'pdf-lib';
 import { mapRect, rectToRect, scaling, type Matrix } from '@/domain/matrix';
-import { dictAt, itemsAt, numberAt, valueAt } from '../pdf/objects';
+import { dictAt, itemsAt, keyOf, numberAt, numbersAt, rectAt, valueAt } from '../pdf/objects';
 import type { Drawing } from './drawing';
-import { numbersAt, rectAt } from './lookups';
 
 const HIDDEN = 1 << 1;
 const NOT_ON_SCREEN = 1 << 5;
@@ -27,13 +26,13 @@ export function normalAppearances(annotation: PDFDict): PDFObject | undefined {
 }
 
 export function setNormalAppearances(annotation: PDFDict, appearances: PDFObject): void {
-  annotation.set(PDFName.of('AP'), annotation.context.obj({ N: appearances }));
+  annotation.set(keyOf('AP'), annotation.context.obj({ N: appearances }));
 }
 
 export function currentAppearance(annotation: PDFDict): PDFStream | undefined {
   const normal = normalAppearances(annotation);
   const state = valueAt(annotation, 'AS');
-  const current = normal instanceof PDFDict && state instanceof PDFName ? normal.lookup(state) : normal;
+  const current = normal instanceof PDFDict && state instanceof PDFName ? valueAt(normal, state) : normal;
   return current instanceof PDFStream ? current : undefined;
 }
 
@@ -46,6 +45,6 @@ export function appearanceOnPage(annotation: PDFDict, appearance: PDFObject | un
   const own = numbersAt(appearance.dict, 'Matrix');
   const matrix = rectToRect(mapRect(own.length === 6 ? (own as Matrix) : scaling(1), box), rect);
   // An appearance may leave this out, and an XObject may not.
-  appearance.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
+  appearance.dict.set(keyOf('Subtype'), keyOf('Form'));
   return matrix.every(Number.isFinite) ? [{ ref: annotation.context.register(appearance), matrix }] : [];
 }

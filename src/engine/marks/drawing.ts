@@ -2,6 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import type { PDFContext, PDFRef } from 'pdf-lib';
 import type { Rect, Size } from '@/domain/geometry';
 import { chain, mapRect, type Matrix } from '@/domain/matrix';
+import { remember } from '../remember';
 
 /** An XObject, and the matrix that it is drawn under. */
 export interface Drawing {
@@ -23,8 +24,8 @@ const namePrefixes = new WeakMap<PDFContext, string>();
 
 /** The random part keeps it apart from the names that an earlier save left on the page. */
 function resourceName(context: PDFContext, { objectNumber }: PDFRef): string {
-  if (!namePrefixes.has(context)) namePrefixes.set(context, toHex(crypto.getRandomValues(new Uint8Array(3))));
-  return `M${namePrefixes.get(context)}${objectNumber}`;
+  const prefix = remember(namePrefixes, context, () => toHex(crypto.getRandomValues(new Uint8Array(3))));
+  return `M${prefix}${objectNumber}`;
 }
 
 /** PDF has no exponents. */

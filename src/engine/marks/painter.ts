@@ -1,10 +1,9 @@
 import { PDFDict, PDFName, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
 import { dictAt, keyOf, valueAt } from '../pdf/objects';
-import { lineageOf } from '../pdf/page-tree';
+import { inherited, lineageOf } from '../pdf/relatives';
+import { remember } from '../remember';
 import { finishedContent, type FinishedContent } from './content';
 import { operatorsOf, xObjectsOf, type Drawing } from './drawing';
-import { inherited } from './lookups';
-import { remember } from './remember';
 
 /** Draws over a page's content, in its PDF space. `tag` holds the operands of a BDC that goes around the drawings. */
 export type Painter = (page: PDFDict, drawings: Drawing[], tag?: string) => void;
@@ -12,6 +11,7 @@ export type Painter = (page: PDFDict, drawings: Drawing[], tag?: string) => void
 /** Pages share what they have in common, and what one page shares with another is copied before it changes. */
 export function createPainter(context: PDFContext): Painter {
   const streams = new Map<string, PDFRef>();
+  const operatorsByDrawings = new Map<Drawing[], string>();
   const contents = new Map<PDFObject | undefined, FinishedContent>();
   const copies = new Map<string, Map<PDFObject | undefined, PDFRef>>();
 
@@ -38,7 +38,7 @@ export function createPainter(context: PDFContext): Painter {
     const names = Object.keys(added);
     changeEntry(page, 'Resources', names.join(), (resources) =>
       changeEntry(resources, 'XObject', names.join(), (xObjects) =>
-        names.forEach((name) => xObjects.set(PDFName.of(name), added[name])),
+        names.forEach((name) => xObjects.set(keyOf(name), added[name])),
       ),
     );
   }
@@ -47,7 +47,7 @@ export function createPainter(context: PDFContext): Painter {
     if (drawings.length === 0) return;
     addResources(page, xObjectsOf(context, drawings));
     const { parts, closers } = remember(contents, valueAt(page, 'Contents'), () => finishedContent(page));
-    const operators = operatorsOf(context, drawings);
+    const operators = remember(operatorsByDrawings, drawings, () => operatorsOf(context, drawings));
     // In streams of their own, so that pages of many sizes still share most of them.
     const after = tag ? [`\n${closers}Q ${tag} BDC\n`, operators, 'EMC\n'] : [`\n${closers}Q\n`, operators];
     page.set(PDFName.Contents, context.obj([streamOf('q\n'), ...parts, ...after.map(streamOf)]));

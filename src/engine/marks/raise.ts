@@ -2,11 +2,10 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { PDFDict, PDFStream, type PDFObject, type PDFRef } from 'pdf-lib';
 import type { Rect } from '@/domain/geometry';
 import { intersection } from '@/domain/matrix';
-import { dictsAt, nameAt, numberAt } from '../pdf/objects';
+import { dictsAt, nameAt, numberAt, numbersAt, rectAt, valueAt } from '../pdf/objects';
 import { appearanceOnPage, isShown, normalAppearances, setNormalAppearances } from './annotations';
 import { decodeContent } from './content';
 import { addGroup, addXObject, operatorsOf, xObjectsOf, type Mark } from './drawing';
-import { numbersAt, rectAt } from './lookups';
 import { outlinedShape } from './shapes';
 
 /** The first two let the page through, and readers move and scale the others as they please. */
@@ -50,8 +49,8 @@ function raiseOver(annotation: PDFDict, subtype: string, rect: Rect, marks: Mark
   if (mayHide(subtype, normal)) return setNormalAppearances(annotation, withMarks(annotation, rect, normal, marks));
   if (!(normal instanceof PDFDict)) return;
   const states = normal.clone();
-  const hiding = normal.keys().filter((state) => mayHide(subtype, normal.lookup(state)));
-  for (const state of hiding) states.set(state, withMarks(annotation, rect, normal.lookup(state), marks));
+  const hiding = normal.keys().filter((state) => mayHide(subtype, valueAt(normal, state)));
+  for (const state of hiding) states.set(state, withMarks(annotation, rect, valueAt(normal, state), marks));
   if (hiding.length > 0) setNormalAppearances(annotation, states);
 }
 

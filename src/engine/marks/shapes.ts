@@ -1,7 +1,6 @@
 import { componentsToColor, degrees, drawEllipse, drawLine, drawRectangle, type Color, type PDFDict } from 'pdf-lib';
 import { clamp, type Size } from '@/domain/geometry';
-import { dictAt, nameAt, numberAt } from '../pdf/objects';
-import { numbersAt } from './lookups';
+import { dictAt, nameAt, numberAt, numbersAt } from '../pdf/objects';
 
 interface ShapeLook {
   /** A colour's components, or none. */

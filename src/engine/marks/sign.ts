@@ -6,6 +6,7 @@ import { rectOnPage, type Placement } from '@/domain/placement';
 import { INKS } from '@/domain/signature';
 import { embedImage } from '../images/embed';
 import { editPdf } from '../pdf/save';
+import { remember } from '../remember';
 import type { PdfSource, ReportProgress, SavedPdf } from '../types';
 import { markOf, pictureArt, type Art } from './drawing';
 import { fillForm, type FieldEntry } from './form/fill';
@@ -14,7 +15,6 @@ import { openPen, textArt } from './lettering';
 import { pageSpaceOf } from './page-space';
 import { createPainter } from './painter';
 import { raiseOverAnnotations } from './raise';
-import { remember } from './remember';
 
 export interface PlacedContent extends Placement {
   /** Text, or a signature's image. Either fills the placement. */

@@ -1,20 +1,21 @@
-import type { PDFContext, PDFDocument } from 'pdf-lib';
+import type { PDFContext, PDFDict, PDFDocument } from 'pdf-lib';
 import { AppError } from '@/domain/errors';
 import { clamp } from '@/domain/geometry';
 import { LAYOUT_FONT_SIZE, type Wording } from '@/domain/lettering';
 import { chain, scaling } from '@/domain/matrix';
 import { pagesIn, parseOptionalRanges } from '@/domain/page-ranges';
+import { pageSpace, type PageSpace } from '@/domain/page-space';
 import { layOutWatermark, logoBox, type WatermarkLayout, type WatermarkStyle } from '@/domain/watermark';
 import { embedImage } from '../images/embed';
 import { editPdf } from '../pdf/save';
+import { remember } from '../remember';
 import type { PdfSource, ReportProgress, SavedPdf } from '../types';
-import { addXObject, markOf, operatorsOf, pictureArt, xObjectsOf, type Art } from './drawing';
+import { addXObject, markOf, operatorsOf, pictureArt, xObjectsOf, type Art, type Mark } from './drawing';
 import { settleTintedFields } from './form/appearances';
 import { openPen, textArt } from './lettering';
-import { pageSpaceOf } from './page-space';
+import { boxesOf } from './page-space';
 import { createPainter } from './painter';
 import { raiseOverAnnotations } from './raise';
-import { remember } from './remember';
 
 export interface WatermarkInput {
   source: PdfSource;
@@ -42,6 +43,24 @@ function blockOf(context: PDFContext, art: Art, { block, copies }: WatermarkLayo
   return { ...block, ref: addXObject(context, operators, clip, { Resources }), matrix: scaling(1) };
 }
 
+/** Gives a page's marks. Pages of one shape get the same ones. */
+function createMarker(context: PDFContext, art: Art, style: WatermarkStyle): (page: PDFDict) => Mark[] {
+  const blocks = new Map<string, Art>();
+  const marks = new Map<string, Mark[]>();
+
+  function marksIn({ size, toPdf }: PageSpace): Mark[] {
+    const layout = layOutWatermark(art, style, size);
+    const shape = `${layout.block.width} ${layout.block.height}`;
+    const block = remember(blocks, shape, () => blockOf(context, art, layout, clamp(style.opacity, 0, 1)));
+    return [markOf(block, chain(layout.toPage, toPdf))];
+  }
+
+  return (page) => {
+    const boxes = boxesOf(page);
+    return remember(marks, JSON.stringify(boxes), () => marksIn(pageSpace(boxes)));
+  };
+}
+
 /** The mark is stored once, and each page only says where it goes. */
 export function watermarkPdf(input: WatermarkInput, report?: ReportProgress): Promise<SavedPdf> {
   const { source, style, pageRange = '' } = input;
@@ -54,13 +73,9 @@ export function watermarkPdf(input: WatermarkInput, report?: ReportProgress): Pr
     await settleTintedFields(doc);
 
     const paint = createPainter(doc.context);
-    const blocks = new Map<string, Art>();
+    const marksOn = createMarker(doc.context, art, style);
     pages.forEach((page, index) => {
-      const { size, toPdf } = pageSpaceOf(page);
-      const layout = layOutWatermark(art, style, size);
-      const shape = `${layout.block.width} ${layout.block.height}`;
-      const block = remember(blocks, shape, () => blockOf(doc.context, art, layout, clamp(style.opacity, 0, 1)));
-      const marks = [markOf(block, chain(layout.toPage, toPdf))];
+      const marks = marksOn(page);
       paint(page, marks, ARTIFACT);
       raiseOverAnnotations(page, marks);
       report?.(index / pages.length);

@@ -1,5 +1,6 @@
 import type { PDFDict, PDFRef } from 'pdf-lib';
 import { dictAt, dictsAt, keyOf, setEntries } from '../pdf/objects';
+import { withRelatives } from '../pdf/relatives';
 import type { Excerpt } from './excerpt';
 import { oncePerSource } from './source';
 
@@ -12,9 +13,7 @@ export interface Article {
 const BEAD_LINKS = ['T', 'N', 'V'].map(keyOf);
 
 function beadsOf(thread: PDFDict): PDFDict[] {
-  const beads = new Set(dictsAt(thread, 'F'));
-  for (const bead of beads) beads.add(dictAt(bead, 'N') ?? bead);
-  return [...beads];
+  return withRelatives(dictsAt(thread, 'F'), (bead) => [dictAt(bead, 'N')]);
 }
 
 const threadsByPage = oncePerSource(({ doc, pages }) => {

@@ -12,6 +12,7 @@ import {
 } from 'pdf-lib';
 import { keyOf, valueAt } from '../pdf/objects';
 import type { Drawing } from '../pdf/resources';
+import { remember } from '../remember';
 import { isJump, readDestination, type Destination } from './destinations';
 import { isFramework } from './framework';
 import type { Source } from './source';
@@ -62,9 +63,7 @@ export class Excerpt {
 
   /** Gives the object's place in the new file. Whoever admits it also fills that place. */
   admit(object: PDFDict): PDFRef {
-    let ref = this.admitted.get(object);
-    if (!ref) this.admitted.set(object, (ref = this.context.nextRef()));
-    return ref;
+    return remember(this.admitted, object, () => this.context.nextRef());
   }
 
   /** Admits the object and copies it, less the entries that the caller will set. */
@@ -81,7 +80,7 @@ export class Excerpt {
 
   /** The places of those that have one. */
   placesOf(objects: PDFObject[]): PDFRef[] {
-    return objects.flatMap((object) => this.placeOf(object) ?? []);
+    return objects.map((object) => this.placeOf(object)).filter((place) => place !== undefined);
   }
 
   /** Nothing, for what has no place in the new file. Takes an entry as it stands, not looked up. */

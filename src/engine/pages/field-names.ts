@@ -1,5 +1,6 @@
 import { PDFHexString, type PDFDict, type PDFObject } from 'pdf-lib';
 import { dictAt, dictsAt, entriesAt, nameAt, setEntries, textAt, valueAt } from '../pdf/objects';
+import { withRelatives } from '../pdf/relatives';
 import { textOf } from '../pdf/strings';
 
 /** Where each kind of action lists the fields that it works on. */
@@ -7,16 +8,14 @@ const FIELD_LISTS: Record<string, string | undefined> = { ResetForm: 'Fields', S
 
 /** The fields whose own names begin the full ones. */
 function firstNamed(tops: PDFDict[]): PDFDict[] {
-  const fields = new Set(tops);
-  for (const field of fields) if (!valueAt(field, 'T')) dictsAt(field, 'Kids').forEach((kid) => fields.add(kid));
-  return [...fields].filter((field) => valueAt(field, 'T'));
+  const fields = withRelatives(tops, (field) => (valueAt(field, 'T') ? [] : dictsAt(field, 'Kids')));
+  return fields.filter((field) => valueAt(field, 'T'));
 }
 
 /** Or the second form's Reset button would clear the first. */
 function redirectActions(fields: PDFDict[], rename: (name: PDFObject) => PDFObject): void {
-  const actions = new Set(fields.flatMap((field) => dictAt(field, 'A') ?? []));
-  for (const action of actions) {
-    dictsAt(action, 'Next').forEach((next) => actions.add(next));
+  const firsts = fields.flatMap((field) => dictAt(field, 'A') ?? []);
+  for (const action of withRelatives(firsts, (each) => dictsAt(each, 'Next'))) {
     const list = FIELD_LISTS[nameAt(action, 'S') ?? ''];
     if (list) setEntries(action, { [list]: entriesAt(action, list).map(rename) });
   }

@@ -1,18 +1,15 @@
 import { PDFName, type PDFDict } from 'pdf-lib';
-import { dictAt, dictsAt, itemsAt, keyOf, nameAt, setEntries, valueAt } from '../pdf/objects';
+import { acroFormOf, isWidget, mayBeField } from '../pdf/fields';
+import { dictAt, dictsAt, itemsAt, keyOf, setEntries, valueAt } from '../pdf/objects';
 import type { Excerpt } from './excerpt';
 import { oncePerSource, type Source } from './source';
 
 const FAMILY = ['Parent', 'Kids'].map(keyOf);
 
-export function formOf({ doc }: Source): PDFDict | undefined {
-  return dictAt(doc.catalog, 'AcroForm');
-}
-
 /** Readers find fields from the top, so a parent that lists a kid counts for more than what the kid says. */
 const listedParents = oncePerSource((source) => {
   const parents = new Map<PDFDict, PDFDict | undefined>(
-    dictsAt(formOf(source), 'Fields').map((root) => [root, undefined]),
+    dictsAt(acroFormOf(source.doc), 'Fields').map((root) => [root, undefined]),
   );
   for (const field of parents.keys()) {
     for (const kid of dictsAt(field, 'Kids')) if (!parents.has(kid)) parents.set(kid, field);
@@ -22,12 +19,12 @@ const listedParents = oncePerSource((source) => {
 
 function parentOf(source: Source, field: PDFDict): PDFDict | undefined {
   const parent = listedParents(source).get(field) ?? dictAt(field, PDFName.Parent);
-  return nameAt(parent, 'Type')?.startsWith('Page') ? undefined : parent;
+  return mayBeField(parent) ? parent : undefined;
 }
 
 /** Admits the widgets and the fields above them. A field that is on no page stays only if every page does. */
 export function admitFields(excerpt: Excerpt, annotations: PDFDict[]): Set<PDFDict> {
-  const widgets = annotations.filter((annotation) => nameAt(annotation, 'Subtype') === 'Widget');
+  const widgets = annotations.filter(isWidget);
   const fields = new Set(
     excerpt.isWhole && !excerpt.isRepeat ? [...listedParents(excerpt.source).keys(), ...widgets] : widgets,
   );

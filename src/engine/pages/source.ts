@@ -3,6 +3,7 @@ import { AppError } from '@/domain/errors';
 import { dictAt, valueAt } from '../pdf/objects';
 import { settleInheritance } from '../pdf/page-tree';
 import { createResourcePruner } from '../pdf/resources';
+import { remember } from '../remember';
 
 /** A document that pages are taken from. Assembly leaves it fit to use again, so one serves every file of a split. */
 export interface Source {
@@ -23,9 +24,5 @@ export function toSource(doc: PDFDocument): Source {
 /** Reads something of each source only once. */
 export function oncePerSource<T extends object>(read: (source: Source) => T): (source: Source) => T {
   const known = new WeakMap<Source, T>();
-  return (source) => {
-    let value = known.get(source);
-    if (!value) known.set(source, (value = read(source)));
-    return value;
-  };
+  return (source) => remember(known, source, read);
 }

@@ -1,11 +1,30 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { PDFHexString, PDFName, PDFParser, PDFString, type PDFContext, type PDFObject } from 'pdf-lib';
+import {
+  CharCodes,
+  PDFCatalog,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFPageLeaf,
+  PDFPageTree,
+  PDFParser,
+  PDFString,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib';
 import { AppError } from '@/domain/errors';
 import { indexOfAscii } from './bytes';
-import { nameSpelled } from './objects';
-import { endOfSpelling, recall, remember } from './token-cache';
+import { keyOf, nameSpelled } from './objects';
+import { endOfSpaces, endOfSpelling, recall, remember } from './token-cache';
 
 const END_OF_STREAM = 'endstream';
+const DICT_START = [CharCodes.LessThan, CharCodes.LessThan];
+const DICT_END = [CharCodes.GreaterThan, CharCodes.GreaterThan];
+const DICT_CLASSES = new Map<unknown, Pick<typeof PDFDict, 'fromMapWithContext'>>([
+  [keyOf('Catalog'), PDFCatalog],
+  [keyOf('Pages'), PDFPageTree],
+  [keyOf('Page'), PDFPageLeaf],
+]);
 
 /** pdf-lib slices every stream out of the file. Views in place of copies halve its memory. */
 class ViewedBytes extends Uint8Array {
@@ -14,10 +33,10 @@ class ViewedBytes extends Uint8Array {
   }
 }
 
-/** pdf-lib's parser, with its slips corrected and its results cached. It fills the context that it is handed. */
+/** pdf-lib's parser, with its slips corrected and its slowest steps shortened. It fills the context that it is handed. */
 export class MendedParser extends PDFParser {
   protected override readonly context: PDFContext;
-  private readonly file: Uint8Array;
+  protected readonly file: Uint8Array;
 
   constructor(file: Uint8Array, context: PDFContext, throwOnInvalidObject: boolean) {
     super(new ViewedBytes(file.buffer as ArrayBuffer, file.byteOffset, file.length), Infinity, throwOnInvalidObject);
@@ -30,8 +49,16 @@ export class MendedParser extends PDFParser {
     return this.parseObject();
   }
 
+  parseIntegers(count: number): number[] {
+    const integers: number[] = [];
+    for (this.skipWhitespaceAndComments(); integers.length < count; this.skipWhitespaceAndComments()) {
+      integers.push(this.parseRawInt());
+    }
+    return integers;
+  }
+
   override parseObject(): PDFObject {
-    this.skipWhitespace();
+    this.skipWhitespaceAndComments();
     const start = this.bytes.offset();
     const end = endOfSpelling(this.file, start);
     if (end === start) return super.parseObject();
@@ -58,17 +85,43 @@ export class MendedParser extends PDFParser {
     );
   }
 
+  /** Each object is tried against eight keywords, and nearly all fail at their first byte. */
+  protected override matchKeyword(keyword: number[]): boolean {
+    return this.bytes.peek() === keyword[0] && super.matchKeyword(keyword);
+  }
+
+  protected override skipWhitespaceAndComments(): void {
+    this.bytes.moveTo(endOfSpaces(this.file, this.bytes.offset()));
+    if (this.bytes.peek() === CharCodes.Percent) super.skipWhitespaceAndComments();
+  }
+
+  /** pdf-lib runs four regular expressions to learn each dictionary's class. */
+  protected override parseDict(): PDFDict {
+    if (!this.matchKeyword(DICT_START)) throw new AppError('damagedPdf');
+    const entries = new Map<PDFName, PDFObject>();
+    for (this.skipWhitespaceAndComments(); !this.matchKeyword(DICT_END); this.skipWhitespaceAndComments()) {
+      if (this.bytes.peek() !== CharCodes.ForwardSlash) throw new AppError('damagedPdf');
+      entries.set(this.parseName(), this.parseObject());
+    }
+    return (DICT_CLASSES.get(entries.get(PDFName.Type)) ?? PDFDict).fromMapWithContext(entries, this.context);
+  }
+
   /** pdf-lib would take white space for digits. */
   protected override parseHexString(): PDFHexString {
-    const spelled = super.parseHexString().asString();
+    const spelled = this.textUpTo(CharCodes.GreaterThan);
     return PDFHexString.of(spelled.replace(/[^\da-f]/gi, ''));
   }
 
-  /** pdf-lib would keep half of a CR LF that a backslash continues. */
+  /** pdf-lib adds a letter at a time, and would keep half of a CR LF that a backslash continues. */
   protected override parseString(): PDFString {
-    const string = super.parseString();
-    if (!string.asString().includes('\\\r\n')) return string;
-    return PDFString.of(string.asString().replace(/\\\r\n|(\\.)/gs, '$1'));
+    const start = this.bytes.offset();
+    let spelled = this.textUpTo(CharCodes.RightParen);
+    const mayGoOn = spelled.includes('(') || spelled.endsWith('\\');
+    if (mayGoOn) {
+      this.bytes.moveTo(start);
+      spelled = super.parseString().asString();
+    }
+    return PDFString.of(spelled.includes('\\\r\n') ? spelled.replace(/\\\r\n|(\\.)/gs, '$1') : spelled);
   }
 
   /** pdf-lib's own search is slow, and misled by the word "stream" in a page's text. This one keeps the line end. */
@@ -77,6 +130,15 @@ export class MendedParser extends PDFParser {
     if (end < 0) throw new AppError('damagedPdf');
     this.bytes.moveTo(end + END_OF_STREAM.length);
     return end;
+  }
+
+  /** Reads from the bracket that is next to the first `closer`, and gives what lies between. */
+  private textUpTo(closer: number): string {
+    const start = this.bytes.offset() + 1;
+    const end = this.file.indexOf(closer, start);
+    if (end < 0) throw new AppError('damagedPdf');
+    this.bytes.moveTo(end + 1);
+    return latin1toString(this.file.subarray(start, end));
   }
 
   private remembering<Parsed extends PDFObject>(start: number, end: number, object: Parsed): Parsed {

@@ -1,4 +1,6 @@
 import { PDFArray, PDFDict, PDFName, PDFNull, PDFNumber, PDFRef, type PDFObject } from 'pdf-lib';
+import type { Rect } from '@/domain/geometry';
+import { remember } from '../remember';
 import { textOf } from './strings';
 
 // Real files hold any type under any key. pdf-lib's typed look-ups throw then; these give nothing.
@@ -7,9 +9,7 @@ const keys = new Map<string, PDFName>();
 
 /** `PDFName.of` for the keys that our code names. It runs a regular expression each time, which shows in hot loops. */
 export function keyOf(text: string): PDFName {
-  let key = keys.get(text);
-  if (!key) keys.set(text, (key = PDFName.of(text)));
-  return key;
+  return remember(keys, text, PDFName.of);
 }
 
 /** A name as a file spells it, less the slash. pdf-lib alone misses lower-case escapes such as #2f. */
@@ -60,13 +60,26 @@ export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
   return entriesAt(dict, key).map((entry) => dict?.context.lookup(entry) ?? PDFNull);
 }
 
+export function numbersAt(dict: PDFDict | undefined, key: string): number[] {
+  return itemsAt(dict, key).map((item) => (item instanceof PDFNumber ? item.asNumber() : 0));
+}
+
+/** Its corners may come in any order. Null unless it has an area. */
+export function rectAt(dict: PDFDict | undefined, key: string): Rect | null {
+  const corners = numbersAt(dict, key);
+  const [x1, y1, x2, y2] = corners;
+  if (corners.length !== 4 || x1 === x2 || y1 === y2) return null;
+  return { x: Math.min(x1, x2), y: Math.min(y1, y2), width: Math.abs(x2 - x1), height: Math.abs(y2 - y1) };
+}
+
 export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
   return itemsAt(dict, key).filter(isDict);
 }
 
 /** Sets each entry, or removes it where there is no value or an empty list. */
 export function setEntries(dict: PDFDict, entries: Record<string, PDFObject | PDFObject[] | undefined>): void {
-  for (const [key, value] of Object.entries(entries)) {
+  for (const key in entries) {
+    const value = entries[key];
     if (!value || (Array.isArray(value) && value.length === 0)) dict.delete(keyOf(key));
     else dict.set(keyOf(key), Array.isArray(value) ? dict.context.obj(value) : value);
   }

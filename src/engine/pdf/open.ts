@@ -1,8 +1,8 @@
-import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type { PDFDocument } from 'pdf-lib';
 import { failingAs, toFailure } from '@/domain/errors';
 import { withPdfium } from '../pdfium/document';
 import type { PdfSource, Protection } from '../types';
+import { includesAscii } from './bytes';
 import { checkPageCount, checkPdfBytes } from './checks';
 import { hasSoundPageTree } from './page-tree';
 import { parsePdf } from './parse';
@@ -21,12 +21,13 @@ interface LoadedPdf extends OpenedPdf {
 
 const parsedAhead = new WeakMap<Uint8Array, Promise<LoadedPdf>>();
 
-const TAIL_BYTES = 2048;
+const TRAILER_BYTES = 2048;
 
-/** A guess that spares a wasted parse. Word's files have a second section from birth, marked XRefStm. */
-function looksUpdated(bytes: Uint8Array): boolean {
-  const tail = latin1toString(bytes.subarray(-TAIL_BYTES));
-  return /\/Prev\s+\d+\s*[/>]/.test(tail) && !tail.includes('/XRefStm');
+/** A guess that spares a wasted parse. A linearized file's trailer is at its start. */
+function looksEncrypted(bytes: Uint8Array): boolean {
+  return [bytes.subarray(0, TRAILER_BYTES), bytes.subarray(-TRAILER_BYTES)].some((end) =>
+    includesAscii(end, '/Encrypt'),
+  );
 }
 
 /** Null unless pdf-lib is sure to see the document that the viewer showed. */
@@ -45,7 +46,7 @@ async function readPlain(bytes: Uint8Array): Promise<PDFDocument | null> {
 function load(source: PdfSource): Promise<LoadedPdf> {
   return failingAs('damagedPdf', async () => {
     checkPdfBytes(source.bytes);
-    const plain = source.password || looksUpdated(source.bytes) ? null : await readPlain(source.bytes);
+    const plain = source.password || looksEncrypted(source.bytes) ? null : await readPlain(source.bytes);
     if (plain) return { doc: plain, protection: null, shownPages: plain.getPageCount() };
     return withPdfium(source, async (shown) => ({
       doc: await readThroughPdfium(shown),

@@ -1,26 +1,19 @@
 import { PDFName, PDFPageLeaf, PDFPageTree, PDFRef, type PDFDict, type PDFDocument, type PDFObject } from 'pdf-lib';
+import { AppError } from '@/domain/errors';
 import { PAPER_POINTS, type Size } from '@/domain/geometry';
 import { dictAt, entriesAt, isDict, itemsAt, keyOf, nameAt, numberAt, valueAt } from './objects';
-
-const INHERITED = PDFPageLeaf.InheritableEntries.map(keyOf);
+import { inherited, lineageOf } from './relatives';
 
 function boxOf({ width, height }: Size): number[] {
   return [0, 0, width, height];
 }
 
-/** A page or a form field, then its parent, and so on up. */
-export function lineageOf(node: PDFDict): PDFDict[] {
-  const lineage = new Set([node]);
-  for (const member of lineage) lineage.add(dictAt(member, PDFName.Parent) ?? member);
-  return [...lineage];
-}
-
 /** Gives the page its own entry for whatever it inherits, so that it can leave its tree. */
 export function settleInheritance(page: PDFDict): void {
   const lineage = lineageOf(page);
-  for (const key of INHERITED) {
-    const value = lineage.find((node) => valueAt(node, key))?.get(key);
-    if (value) page.set(key, value);
+  for (const key of PDFPageLeaf.InheritableEntries) {
+    const entry = inherited((node) => node?.get(keyOf(key)), lineage, key);
+    if (entry) page.set(keyOf(key), entry);
   }
   // What readers assume.
   if (!valueAt(page, PDFName.MediaBox)) page.set(PDFName.MediaBox, page.context.obj(boxOf(PAPER_POINTS.letter)));
@@ -84,6 +77,7 @@ export function rebuildPageTree(doc: PDFDocument, shownObjectNumbers: number[]):
   const pages = [...shown, ...unseen].map((ref) => {
     const page = context.lookup(ref);
     if (!isDict(page)) return context.register(context.obj({ MediaBox: boxOf(PAPER_POINTS.a4), Resources: {} }));
+    if (page === doc.catalog) throw new AppError('damagedPdf');
     settleInheritance(page);
     if (used.has(ref)) return context.register(page.clone());
     used.add(ref);

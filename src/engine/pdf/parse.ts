@@ -2,6 +2,7 @@ import { PDFDocument, PDFRawStream, PDFRef, type PDFContext, type PDFDict } from
 import { AppError } from '@/domain/errors';
 import { isDict, keyOf, numberAt } from './objects';
 import { dropCryptFilter } from './streams';
+import { confirmUpdates, hasUpdates, refersToUnlisted } from './updates';
 import { WatchfulParser } from './watchful-parser';
 
 export interface ParsedPdf {
@@ -11,12 +12,6 @@ export interface ParsedPdf {
 }
 
 const LINE_END_BYTES = 2;
-
-/** A linearized file and a hybrid one, as Word writes, each have two sections from birth. */
-function hasUpdates(trailers: PDFDict[]): boolean {
-  const chained = trailers.filter((trailer) => numberAt(trailer, 'Prev'));
-  return chained.length > 1 || chained.some((trailer) => trailer !== trailers[0] && !trailer.has(keyOf('XRefStm')));
-}
 
 /** Cuts a stream to its stated length, now that this can be looked up. False if that is not where it ended. */
 function settleLength(context: PDFContext, ref: PDFRef, { dict, contents }: PDFRawStream): boolean {
@@ -28,12 +23,18 @@ function settleLength(context: PDFContext, ref: PDFRef, { dict, contents }: PDFR
   return true;
 }
 
-/** A PDFDocument cannot be handed another catalog, so its own takes the place of the file's. */
-function adoptCatalog({ context, catalog }: PDFDocument, trailers: PDFDict[]): void {
+function readTrailers(context: PDFContext, trailers: PDFDict[]): void {
   for (const trailer of trailers) {
     const { Root, Info } = context.trailerInfo;
     context.trailerInfo = { Root: trailer.get(keyOf('Root')) ?? Root, Info: trailer.get(keyOf('Info')) ?? Info };
+    // Or a reference to an object that was freed would come to mean one that a tool adds.
+    const size = numberAt(trailer, 'Size') ?? 0;
+    if (size < 2 ** 31) context.largestObjectNumber = Math.max(context.largestObjectNumber, size);
   }
+}
+
+/** A PDFDocument cannot be handed another catalog, so its own takes the place of the file's. */
+function adoptCatalog({ context, catalog }: PDFDocument): void {
   const { Root } = context.trailerInfo;
   const parsed = context.lookup(Root);
   if (!(Root instanceof PDFRef) || !isDict(parsed)) throw new AppError('damagedPdf');
@@ -51,19 +52,20 @@ export async function parsePdf(bytes: Uint8Array, { isStrict }: { isStrict: bool
   const parser = new WatchfulParser(bytes, context, isStrict);
   await parser.parseDocument();
   const { trailers, definitions } = parser;
-  adoptCatalog(doc, trailers);
-
+  readTrailers(context, trailers);
   const objects = context.enumerateIndirectObjects();
+  const defined = objects.map(([ref]) => ref);
+  const wasUpdated = hasUpdates(trailers) || defined.some((ref) => ref.generationNumber > 0);
+  const listed = isStrict && wasUpdated ? confirmUpdates(bytes, context, parser) : undefined;
+  adoptCatalog(doc);
+
   const isEncrypted = trailers.some((trailer) => trailer.has(keyOf('Encrypt')));
-  let isPlain = !isEncrypted && trailers.length > 0 && !hasUpdates(trailers) && definitions === objects.length;
+  const isAmbiguous = listed ? refersToUnlisted(doc, defined, listed) : definitions !== objects.length;
+  let isPlain = isStrict && !isEncrypted && trailers.length > 0 && !isAmbiguous;
   for (const [ref, object] of objects) {
-    if (ref.generationNumber > 0) isPlain = false;
     if (!(object instanceof PDFRawStream)) continue;
     dropCryptFilter(object.dict);
     if (!settleLength(context, ref, object)) isPlain = false;
   }
-  // Or a reference to an object that was freed would come to mean one that a tool adds.
-  const sizes = trailers.map((trailer) => numberAt(trailer, 'Size') ?? 0);
-  context.largestObjectNumber = Math.max(context.largestObjectNumber, ...sizes.filter((size) => size < 2 ** 31));
   return { doc, isPlain };
 }

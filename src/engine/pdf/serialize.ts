@@ -5,6 +5,7 @@ import {
   PDFInvalidObject,
   PDFName,
   PDFNumber,
+  PDFRawStream,
   PDFRef,
   PDFStream,
   type PDFContext,
@@ -13,63 +14,65 @@ import {
 import { AppError } from '@/domain/errors';
 import type { Encryption } from '../protect/encryption';
 import { isPdfString } from './strings';
+import type { TextBuffer } from './text-buffer';
 
-/** A stream's dictionary entries, less its length, and its bytes before any encryption. */
-export interface SerializedStream {
-  entries: string;
-  contents: Uint8Array;
-}
+/** Spells objects, and numbers those that they refer to as it meets them. So what nothing refers to gets no number. */
+export class Serializer {
+  /** Grows while it is walked. */
+  readonly numbers = new Map<PDFObject, number>();
+  private readonly context: PDFContext;
 
-type WriteObject = (number: number, object: string | SerializedStream) => void;
+  constructor(context: PDFContext) {
+    this.context = context;
+  }
 
-/**
- * Numbers objects as it meets them, starting from the trailer, so what nothing refers to is never written.
- * Gives the trailer's entries.
- */
-export function serializeReachable(context: PDFContext, encryption: Encryption | null, write: WriteObject): string {
-  const numbers = new Map<PDFObject, number>();
-
-  function referenceTo(target: PDFObject | undefined): string {
+  referenceTo(entry: PDFObject | undefined): string {
+    const target = this.context.lookup(entry);
     if (!target) return 'null';
-    let number = numbers.get(target);
-    if (number === undefined) numbers.set(target, (number = numbers.size + 1));
+    let number = this.numbers.get(target);
+    if (number === undefined) this.numbers.set(target, (number = this.numbers.size + 1));
     return `${number} 0 R`;
   }
 
-  function entriesText(dict: PDFDict, strings: Encryption | null, skipped?: PDFName): string {
-    let text = '';
+  /** Only a stream's own strings are encrypted one by one. The rest are encrypted with their object stream. */
+  addValue(text: TextBuffer, object: PDFObject, strings: Encryption | null = null): void {
+    if (object instanceof PDFNumber) text.add(object.toString());
+    else if (object instanceof PDFName) text.add(object.asString());
+    else if (object instanceof PDFRef || object instanceof PDFStream) text.add(this.referenceTo(object));
+    else if (object instanceof PDFArray) this.addArray(text, object, strings);
+    else if (object instanceof PDFDict) this.addDict(text, object, strings);
+    else if (object instanceof PDFInvalidObject) throw new AppError('damagedPdf');
+    else text.add(strings && isPdfString(object) ? `<${toHex(strings.encrypt(object.asBytes()))}>` : object.toString());
+  }
+
+  /** All but its length, which encryption changes. */
+  addStreamEntries(text: TextBuffer, stream: PDFStream, strings: Encryption | null): void {
+    if (!(stream instanceof PDFRawStream)) stream.updateDict();
+    this.addEntries(text, stream.dict, strings, PDFName.Length);
+  }
+
+  private addArray(text: TextBuffer, array: PDFArray, strings: Encryption | null): void {
+    text.add('[');
+    for (let index = 0; index < array.size(); index++) {
+      if (index > 0) text.add(' ');
+      this.addValue(text, array.get(index), strings);
+    }
+    text.add(']');
+  }
+
+  private addDict(text: TextBuffer, dict: PDFDict, strings: Encryption | null): void {
+    text.add('<<');
+    this.addEntries(text, dict, strings);
+    text.add('>>');
+  }
+
+  private addEntries(text: TextBuffer, dict: PDFDict, strings: Encryption | null, skipped?: PDFName): void {
     for (const key of dict.keys()) {
       const value = dict.get(key);
-      if (value && key !== skipped) text += `${key.asString()} ${valueText(value, strings)}`;
+      if (!value || key === skipped) continue;
+      text.add(key.asString());
+      text.add(' ');
+      this.addValue(text, value, strings);
     }
-    return text;
   }
-
-  function valueText(object: PDFObject, strings: Encryption | null): string {
-    if (object instanceof PDFNumber) return object.toString();
-    if (object instanceof PDFName) return object.asString();
-    if (object instanceof PDFRef) return referenceTo(context.lookup(object));
-    if (object instanceof PDFDict) return `<<${entriesText(object, strings)}>>`;
-    if (object instanceof PDFArray) {
-      const items = object.asArray().map((item) => valueText(item, strings));
-      return `[${items.join(' ')}]`;
-    }
-    if (object instanceof PDFStream) return referenceTo(object);
-    if (object instanceof PDFInvalidObject) throw new AppError('damagedPdf');
-    return strings && isPdfString(object) ? `<${toHex(strings.encrypt(object.asBytes()))}>` : object.toString();
-  }
-
-  // Only a stream's own strings are encrypted one by one. The rest are encrypted with their object stream.
-  function serializeStream(stream: PDFStream): SerializedStream {
-    stream.updateDict();
-    return { entries: entriesText(stream.dict, encryption, PDFName.Length), contents: stream.getContents() };
-  }
-
-  const info = context.lookup(context.trailerInfo.Info);
-  const rootEntry = `/Root ${referenceTo(context.lookup(context.trailerInfo.Root))}`;
-  const trailerEntries = info instanceof PDFDict ? `${rootEntry}/Info ${referenceTo(info)}` : rootEntry;
-  numbers.forEach((number, object) =>
-    write(number, object instanceof PDFStream ? serializeStream(object) : valueText(object, null)),
-  );
-  return trailerEntries;
 }

@@ -15,7 +15,7 @@ for (const [characters, kind] of [
 ] as const) {
   for (const character of characters) CLASSES[character.charCodeAt(0)] = kind;
 }
-const [SLASH, PERCENT, LETTER_R] = [0x2f, 0x25, 0x52];
+const [SLASH, MINUS, PERCENT, LETTER_R] = [0x2f, 0x2d, 0x25, 0x52];
 
 const spellings = new Uint8Array(SLOTS * LONGEST);
 const lengths = new Uint8Array(SLOTS);
@@ -27,10 +27,14 @@ function skip(bytes: Uint8Array, from: number, kind: number): number {
   return end;
 }
 
+export function endOfSpaces(bytes: Uint8Array, from: number): number {
+  return skip(bytes, from, SPACE);
+}
+
 /** The end of the bytes that decide what the name, number or reference at `start` is. `start`, for anything else. */
 export function endOfSpelling(bytes: Uint8Array, start: number): number {
   const isName = bytes[start] === SLASH;
-  if (!isName && CLASSES[bytes[start]] !== DIGIT) return start;
+  if (!isName && CLASSES[bytes[start]] !== DIGIT && bytes[start] !== MINUS) return start;
   let end = start + 1;
   while (end < bytes.length && (CLASSES[bytes[end]] & (SPACE | DELIMITER)) === 0) end++;
   if (isName) return end;

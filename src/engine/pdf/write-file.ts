@@ -1,82 +1,101 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { zlibSync } from 'fflate';
-import { copyStringIntoBuffer, type PDFContext } from 'pdf-lib';
+import { PDFStream, type PDFContext } from 'pdf-lib';
 import type { Encryption } from '../protect/encryption';
 import type { ReportProgress } from '../types';
-import { serializeReachable, type SerializedStream } from './serialize';
+import { joinBytes } from './bytes';
+import { IN_FILE, IN_OBJECT_STREAM } from './cross-references';
+import { isDict } from './objects';
+import { Serializer } from './serialize';
+import { TextBuffer } from './text-buffer';
 
 /** A reader inflates a whole object stream to reach one object, so they are kept small. */
 const OBJECTS_PER_STREAM = 200;
 const QUICK_DEFLATE = { level: 1, mem: 2 } as const;
 const XREF_ROW_BYTES = 7;
-const IN_FILE = 1;
-const IN_OBJECT_STREAM = 2;
 
 type XrefRow = [kind: number, place: number, index: number];
-type NumberedText = [number: number, text: string];
 
-interface Part {
-  offset: number;
-  bytes: Uint8Array;
-  encryption: Encryption | null;
+interface PackedStream {
+  /** Of its dictionary, less its length and filter. */
+  entries: string;
+  contents: Uint8Array;
 }
 
-/** Lays the parts out first, so that each is copied or encrypted straight into the one output buffer. */
+/** Lays the streams out first, so that each is copied or encrypted straight into the one output buffer. */
 class FileLayout {
-  size = 0;
+  /** All that lies between the streams' contents. */
+  readonly text = new TextBuffer();
   readonly rows: XrefRow[] = [[0, 0, 0xffff]];
-  private readonly parts: Part[] = [];
-  private readonly texts: [offset: number, text: string][] = [];
+  private readonly streams: { textEnd: number; offset: number; contents: Uint8Array; encryption: Encryption | null }[] =
+    [];
+  private streamBytes = 0;
 
-  addText(text: string): void {
-    this.texts.push([this.size, text]);
-    this.size += text.length;
+  get size(): number {
+    return this.text.length + this.streamBytes;
   }
 
   beginObject(number: number, text: string): void {
     this.rows[number] = [IN_FILE, this.size, 0];
-    this.addText(`${number} 0 obj\n${text}`);
+    this.text.add(`${number} 0 obj\n${text}`);
   }
 
-  addStream(number: number, { entries, contents }: SerializedStream, encryption: Encryption | null): void {
+  /** Follows the stream's other entries. */
+  endStream(contents: Uint8Array, encryption: Encryption | null): void {
     const length = encryption?.encryptedSize(contents.length) ?? contents.length;
-    this.beginObject(number, `<<${entries}/Length ${length}>>\nstream\n`);
-    this.add(contents, encryption);
-    this.addText('\nendstream\nendobj\n');
+    this.text.add(`/Length ${length}>>\nstream\n`);
+    this.streams.push({ textEnd: this.text.length, offset: this.size, contents, encryption });
+    this.streamBytes += length;
+    this.text.add('\nendstream\nendobj\n');
+  }
+
+  addPacked(number: number, { entries, contents }: PackedStream, encryption: Encryption | null): void {
+    this.beginObject(number, `<<${entries}/Filter/FlateDecode`);
+    this.endStream(contents, encryption);
   }
 
   toBytes(report?: ReportProgress): Uint8Array {
     const file = new Uint8Array(this.size);
-    for (const [offset, text] of this.texts) copyStringIntoBuffer(text, file, offset);
-    for (const { offset, bytes, encryption } of this.parts) {
-      if (encryption) encryption.encrypt(bytes, file.subarray(offset));
-      else file.set(bytes, offset);
-      report?.(offset / this.size);
+    let textStart = 0;
+    for (const { textEnd, offset, contents, encryption } of this.streams) {
+      file.set(this.text.bytes(textStart, textEnd), offset - (textEnd - textStart));
+      textStart = textEnd;
+      if (encryption) encryption.encrypt(contents, file.subarray(offset));
+      else file.set(contents, offset);
+      report?.(offset / file.length);
     }
+    file.set(this.text.bytes(textStart), textStart + this.streamBytes);
     return file;
   }
+}
 
-  private add(bytes: Uint8Array, encryption: Encryption | null): void {
-    this.parts.push({ offset: this.size, bytes, encryption });
-    this.size += encryption?.encryptedSize(bytes.length) ?? bytes.length;
+/** Objects are packed as they come, so that the text of a whole document is never held at once. */
+class Packer {
+  readonly packs: (PackedStream & { numbers: number[] })[] = [];
+  private numbers: number[] = [];
+  private readonly index = new TextBuffer();
+  private readonly body = new TextBuffer();
+
+  /** Gives the buffer to spell the object into. */
+  beginObject(number: number): TextBuffer {
+    if (this.numbers.length === OBJECTS_PER_STREAM) this.endPack();
+    this.numbers.push(number);
+    this.index.add(`${number} ${this.body.length + 1} `);
+    this.body.add('\n');
+    return this.body;
+  }
+
+  endPack(): void {
+    const { numbers, index, body } = this;
+    body.add('\n');
+    const contents = zlibSync(joinBytes([index.bytes(), body.bytes()]), QUICK_DEFLATE);
+    this.packs.push({ numbers, contents, entries: `/Type/ObjStm/N ${numbers.length}/First ${index.length}` });
+    this.numbers = [];
+    index.length = body.length = 0;
   }
 }
 
-function objectStream(members: NumberedText[]): SerializedStream {
-  let index = '';
-  let body = '';
-  for (const [number, text] of members) {
-    index += `${number} ${body.length} `;
-    body += `${text}\n`;
-  }
-  return {
-    entries: `/Type/ObjStm/N ${members.length}/First ${index.length}/Filter/FlateDecode`,
-    contents: zlibSync(latin1fromString(index + body), QUICK_DEFLATE),
-  };
-}
-
-function xrefStream(rows: XrefRow[], trailerEntries: string): SerializedStream {
+function xrefStream(rows: XrefRow[], trailerEntries: string): PackedStream {
   const table = new DataView(new ArrayBuffer(rows.length * XREF_ROW_BYTES));
   rows.forEach(([kind, place, index], number) => {
     table.setUint8(number * XREF_ROW_BYTES, kind);
@@ -86,33 +105,33 @@ function xrefStream(rows: XrefRow[], trailerEntries: string): SerializedStream {
   // A fresh identifier, so that the file cannot be matched to the one that it was made from.
   const id = `<${toHex(crypto.getRandomValues(new Uint8Array(16)))}>`;
   return {
-    entries: `/Type/XRef/Size ${rows.length}/W[1 4 2]/ID[${id}${id}]${trailerEntries}/Filter/FlateDecode`,
+    entries: `/Type/XRef/Size ${rows.length}/W[1 4 2]/ID[${id}${id}]${trailerEntries}`,
     contents: zlibSync(new Uint8Array(table.buffer), QUICK_DEFLATE),
   };
 }
 
-/** Objects are packed as they come, so that the text of a whole document is never held at once. */
+/** Adds all that the trailer reaches. */
 function addObjects(
   layout: FileLayout,
   context: PDFContext,
   encryption: Encryption | null,
 ): { trailerEntries: string; count: number } {
-  const packs: { numbers: number[]; stream: SerializedStream }[] = [];
-  let waiting: NumberedText[] = [];
-  let count = 0;
-  const pack = (): void => {
-    packs.push({ numbers: waiting.map(([number]) => number), stream: objectStream(waiting) });
-    waiting = [];
-  };
-  const trailerEntries = serializeReachable(context, encryption, (number, object) => {
-    count = number;
-    if (typeof object !== 'string') layout.addStream(number, object, encryption);
-    else if (waiting.push([number, object]) === OBJECTS_PER_STREAM) pack();
+  const serializer = new Serializer(context);
+  const packer = new Packer();
+  const { Root, Info } = context.trailerInfo;
+  let trailerEntries = `/Root ${serializer.referenceTo(Root)}`;
+  if (isDict(context.lookup(Info))) trailerEntries += `/Info ${serializer.referenceTo(Info)}`;
+  serializer.numbers.forEach((number, object) => {
+    if (!(object instanceof PDFStream)) return serializer.addValue(packer.beginObject(number), object);
+    layout.beginObject(number, '<<');
+    serializer.addStreamEntries(layout.text, object, encryption);
+    layout.endStream(object.getContents(), encryption);
   });
-  if (waiting.length > 0) pack();
-  for (const { numbers, stream } of packs) {
-    layout.addStream(++count, stream, encryption);
-    numbers.forEach((number, index) => (layout.rows[number] = [IN_OBJECT_STREAM, count, index]));
+  packer.endPack();
+  let count = serializer.numbers.size;
+  for (const pack of packer.packs) {
+    layout.addPacked(++count, pack, encryption);
+    pack.numbers.forEach((number, index) => (layout.rows[number] = [IN_OBJECT_STREAM, count, index]));
   }
   return { trailerEntries, count };
 }
@@ -120,7 +139,7 @@ function addObjects(
 export function writeFile(context: PDFContext, encryption: Encryption | null, report?: ReportProgress): Uint8Array {
   const layout = new FileLayout();
   const version = context.header.toString().startsWith('%PDF-2') ? '2.0' : '1.7';
-  layout.addText(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
+  layout.text.add(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
   const { trailerEntries, count } = addObjects(layout, context, encryption);
 
   let lastNumber = count;
@@ -129,7 +148,7 @@ export function writeFile(context: PDFContext, encryption: Encryption | null, re
 
   const xrefOffset = layout.size;
   layout.rows[++lastNumber] = [IN_FILE, xrefOffset, 0];
-  layout.addStream(lastNumber, xrefStream(layout.rows, trailerEntries + encryptEntry), null);
-  layout.addText(`startxref\n${xrefOffset}\n%%EOF\n`);
+  layout.addPacked(lastNumber, xrefStream(layout.rows, trailerEntries + encryptEntry), null);
+  layout.text.add(`startxref\n${xrefOffset}\n%%EOF\n`);
   return layout.toBytes(report);
 }

@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import { PDFRef } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { organizePdf } from '@/engine/pages/tools';
@@ -38,6 +39,26 @@ function revise(before, objects) {
   return `${file}${table}trailer\n<</Size 10/Root 1 0 R/Info 7 0 R${previous ? `/Prev ${previous[1]}` : ''}>>\nstartxref\n${file.length}\n%%EOF\n`;
 }
 
+/** Adds `member` as object 4, within object stream 8. Each of `rows` is a kind and a place, stored as Acrobat does. */
+function reviseWithStream(before, member, rows) {
+  const packed = stream(`4 0 ${member}`, `/Type/ObjStm/N 1/First 4/Length ${member.length + 4}`);
+  const file = `${before}8 0 obj\n${packed}\nendobj\n`;
+  const listed = Object.entries({ ...rows, 8: [1, before.length], 9: [1, file.length] });
+  const cells = listed.map(([, [kind, place]]) => [kind, place >> 8, place & 255, 0]);
+  const predicted = cells.flatMap((row, at) => [
+    2,
+    ...row.map((cell, column) => cell - (cells[at - 1]?.[column] ?? 0)),
+  ]);
+  const table = deflateSync(Uint8Array.from(predicted)).toString('latin1');
+  const entries = [
+    `/Type/XRef/Size 10/Root 1 0 R/Info 7 0 R/Prev ${before.match(/(\d+)\n%%EOF\n$/)[1]}`,
+    `/W[1 2 1]/Index[${listed.map(([number]) => `${number} 1`).join(' ')}]`,
+    `/Filter/FlateDecode/DecodeParms<</Predictor 12/Columns 4>>/Length ${table.length}`,
+  ];
+  return `${file}9 0 obj\n${stream(table, entries.join(''))}\nendobj\nstartxref\n${file.length}\n%%EOF\n`;
+}
+
+const NEW_PAGE = OBJECTS[3];
 const written = (changes) => revise('%PDF-1.4\n', { ...OBJECTS, ...changes });
 const bytesOf = (file) => new Uint8Array(Buffer.from(file, 'latin1'));
 const CLEAN = written({});
@@ -58,6 +79,13 @@ test.each([
     'One,Two',
   ],
   ['an update that was never finished', `${CLEAN}6 0 obj\n${stream(showing('New'))}\nendobj\n`, 'One,Two'],
+  [
+    'a second update that was never finished',
+    `${revise(CLEAN, { 5: stream(showing('New')) })}6 0 obj\n${stream(showing('Cut'))}\nendobj\n`,
+    'New,Two',
+  ],
+  ['an update with a stream for its table', reviseWithStream(CLEAN, NEW_PAGE, { 4: [2, 8] }), 'One,One'],
+  ['an update that does not list what it packs', reviseWithStream(CLEAN, NEW_PAGE, {}), 'One,Two'],
   ['a length that is too short', written({ 5: stream(showing('One stream'), '/Length 9') }), 'One stream,Two'],
   ['a length that is too long', written({ 5: stream(showing('One'), '/Length 9999') }), 'One,Two'],
   [
@@ -110,13 +138,15 @@ test('a page whose content an update freed is saved as the viewer drew it', asyn
 });
 
 test('names, strings and stream ends keep their exact bytes', async () => {
-  const entries = '/Length 9 0 R/Lower/a#2fb/Hash/c#23ff/Spaced<41 42\n43>/Continued(d\\\r\ne)';
+  const entries =
+    '/Length 9 0 R/Lower/a#2fb/Hash/c#23ff/Spaced<41 42\n43>/Continued(d\\\r\ne)/Nested(f(g)h)/Escaped(i\\)j\\\\)';
   const { bytes } = await resave(
     written({ 1: '<</Type/Catalog/Pages 2 0 R/Odd 8 0 R>>', 8: stream('data\r', entries), 9: '5' }),
   );
   const odd = readPdf(bytes, PASSWORD).getTrailer().get('Root', 'Odd');
   expect([odd.get('Lower').asName(), odd.get('Hash').asName()]).toEqual(['a/b', 'c#ff']);
   expect([odd.get('Spaced').asString(), odd.get('Continued').asString()]).toEqual(['ABC', 'de']);
+  expect([odd.get('Nested').asString(), odd.get('Escaped').asString()]).toEqual(['f(g)h', 'i)j\\']);
   expect(odd.readStream().asString()).toBe('data\r');
 });
 
@@ -134,4 +164,17 @@ test('PDF 2.0 stays 2.0 through a repair', async () => {
 
 test.each([true, false])('an ordinary file needs no repair (object streams: %s)', async (useObjectStreams) => {
   expect((await parsePdf(await makeBook({ useObjectStreams }), { isStrict: true })).isPlain).toBe(true);
+});
+
+test.each([
+  ['a table', revise(CLEAN, { 4: NEW_PAGE })],
+  ['a stream', reviseWithStream(CLEAN, NEW_PAGE, { 4: [2, 8] })],
+  ['a freed object', revise(CLEAN, { 4: NEW_PAGE, '6 1': null })],
+  ['a reused number', revise(CLEAN, { 4: NEW_PAGE.replace('5 0', '6 1'), '6 1': stream(showing('New')) })],
+])('nor does a sound update with %s', async (_, file) => {
+  expect((await parsePdf(bytesOf(file), { isStrict: true })).isPlain).toBe(true);
+});
+
+test('a catalog that stands for its own pages is refused', async () => {
+  await expect(resave(written({ 1: '<</Type/Catalog/Pages 1 0 R>>' }))).rejects.toMatchObject({ code: 'damagedPdf' });
 });

@@ -3,25 +3,14 @@ import type { Rect } from '@/domain/geometry';
 import { once } from '@/domain/once';
 import { TICK } from '@/domain/placement';
 import { includesAscii } from '@/engine/pdf/bytes';
+import { acroFormOf } from '@/engine/pdf/fields';
 import { missingCharacters } from '@/engine/pdf/fonts';
-import { dictAt, itemsAt, textAt } from '@/engine/pdf/objects';
+import { dictAt, itemsAt, keyOf, rectAt, textAt, valueAt } from '@/engine/pdf/objects';
 import { currentAppearance, isShown, normalAppearances, setNormalAppearances } from '../annotations';
 import { decodeContent } from '../content';
 import { openPen, requireLetters, tidy, type Pen } from '../lettering';
-import { rectAt } from '../lookups';
 import { drawField } from './draw-field';
-import {
-  acroFormOf,
-  hasFlag,
-  isOn,
-  isToggle,
-  OFF,
-  onStateOf,
-  optionsOf,
-  textsOf,
-  widgetsOf,
-  type Widget,
-} from './widgets';
+import { hasFlag, isOn, isToggle, OFF, onStateOf, optionsOf, textsOf, widgetsOf, type Widget } from './widgets';
 
 interface DrawOptions {
   changed?: Set<Widget>;
@@ -29,7 +18,7 @@ interface DrawOptions {
   mustDrawAll?: boolean;
 }
 
-const NEED_APPEARANCES = PDFName.of('NeedAppearances');
+const NEED_APPEARANCES = keyOf('NeedAppearances');
 
 function shownText(widget: Widget): string {
   if (isToggle(widget)) return widget.kind === 'radio' ? '●' : TICK;
@@ -49,7 +38,7 @@ function drawsLetters({ dict }: Widget): boolean {
 
 function ownAppearance({ dict }: Widget, state: PDFName): PDFObject | undefined {
   const states = normalAppearances(dict);
-  return states instanceof PDFDict && states.lookup(state) instanceof PDFStream ? states.get(state) : undefined;
+  return states instanceof PDFDict && valueAt(states, state) instanceof PDFStream ? states.get(state) : undefined;
 }
 
 /** Whether the file leaves it to each reader to draw this widget. */
@@ -80,7 +69,7 @@ export async function drawFields(
   const pen = once(() => openPen(doc, 'plain'));
   for (const widget of widgets) {
     const { dict, kind } = widget;
-    if (isToggle(widget)) dict.set(PDFName.of('AS'), isOn(widget) ? onStateOf(widget) : OFF);
+    if (isToggle(widget)) dict.set(keyOf('AS'), isOn(widget) ? onStateOf(widget) : OFF);
     const rect = rectAt(dict, 'Rect');
     const hasNewText = Boolean(changed?.has(widget)) && !isToggle(widget);
     if (!rect || !(hasNewText || (isShown(dict) && isLeftToReaders(doc, widget)))) continue;

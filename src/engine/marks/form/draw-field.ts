@@ -1,14 +1,15 @@
 import type { PDFRef } from 'pdf-lib';
 import { clamp, toQuarterTurn, type Size } from '@/domain/geometry';
 import { rotation } from '@/domain/matrix';
-import { dictAt, numberAt, textAt } from '@/engine/pdf/objects';
+import { acroFormOf } from '@/engine/pdf/fields';
+import { dictAt, numberAt, numbersAt, textAt } from '@/engine/pdf/objects';
+import { inherited } from '@/engine/pdf/relatives';
 import { currentAppearance } from '../annotations';
 import { addXObject, operands } from '../drawing';
 import { textWidth, type Pen } from '../lettering';
-import { inherited, numbersAt } from '../lookups';
 import { borderWidthOf, outlinedShape } from '../shapes';
 import { layOutComb, layOutLine, layOutParagraphs, type FieldText, type TextBox } from './text-layout';
-import { acroFormOf, hasFlag, maxLengthOf, type Widget } from './widgets';
+import { hasFlag, maxLengthOf, type Widget } from './widgets';
 
 const FONT_SIZE = /\s([\d.]+)\s+Tf/;
 const FILL_COLOR = /(?:^|\s)(?:(?:[\d.]+\s+){4}k|(?:[\d.]+\s+){3}rg|[\d.]+\s+g)\b/;

@@ -1,10 +1,11 @@
-import { PDFHexString, PDFName, type PDFDocument, type PDFObject } from 'pdf-lib';
+import { PDFHexString, type PDFDocument, type PDFObject } from 'pdf-lib';
 import { AppError } from '@/domain/errors';
 import type { FieldOption, FieldValue, FormField } from '@/domain/form';
-import { valueAt } from '@/engine/pdf/objects';
+import { acroFormOf } from '@/engine/pdf/fields';
+import { keyOf, valueAt } from '@/engine/pdf/objects';
 import { drawFields } from './appearances';
 import { formOf } from './read';
-import { acroFormOf, isToggle, OFF, onStateOf, widgetsOf, type Widget } from './widgets';
+import { isToggle, OFF, onStateOf, widgetsOf, type Widget } from './widgets';
 
 /** A field's full name and its new value. An option may be given by its label, and a tick as true or false. */
 export type FieldEntry = [name: string, value: FieldValue | boolean];
@@ -36,8 +37,8 @@ function checkedValues(field: FormField | undefined, [name, value]: FieldEntry):
 function store({ dict, lineage }: Widget, value: PDFObject): void {
   const field = lineage.find((each) => valueAt(each, 'T')) ?? dict;
   // Readers prefer the rich text and the indices of an old value to a new plain one.
-  for (const stale of ['V', 'RV', 'I']) [dict, field].forEach((holder) => holder.delete(PDFName.of(stale)));
-  field.set(PDFName.of('V'), value);
+  for (const stale of ['V', 'RV', 'I']) [dict, field].forEach((holder) => holder.delete(keyOf(stale)));
+  field.set(keyOf('V'), value);
 }
 
 function setValues(doc: PDFDocument, widgets: Widget[], values: string[]): void {
@@ -46,7 +47,7 @@ function setValues(doc: PDFDocument, widgets: Widget[], values: string[]): void 
   const text = texts.length > 1 ? doc.context.obj(texts) : (texts[0] ?? PDFHexString.of(''));
   for (const widget of widgets) {
     store(widget, isToggle(widget) ? state : text);
-    if (isToggle(widget)) widget.dict.set(PDFName.of('AS'), onStateOf(widget) === state ? state : OFF);
+    if (isToggle(widget)) widget.dict.set(keyOf('AS'), onStateOf(widget) === state ? state : OFF);
   }
 }
 
@@ -67,8 +68,8 @@ export async function fillForm(
   });
   await drawFields(doc, widgets, { changed: new Set(changed), mustDrawAll });
   // Adobe's readers would show the XFA form, with its old values and none of the marks.
-  acroFormOf(doc)?.delete(PDFName.of('XFA'));
-  doc.catalog.delete(PDFName.of('NeedsRendering'));
+  acroFormOf(doc)?.delete(keyOf('XFA'));
+  doc.catalog.delete(keyOf('NeedsRendering'));
   // These rights are signed over the old bytes. Once they fail, Adobe Reader locks the form.
-  doc.catalog.delete(PDFName.of('Perms'));
+  doc.catalog.delete(keyOf('Perms'));
 }

@@ -2,26 +2,16 @@ import type { PDFDocument } from 'pdf-lib';
 import { failingAs } from '@/domain/errors';
 import type { Form, FormField } from '@/domain/form';
 import { invert, mapRect } from '@/domain/matrix';
-import { textAt, valueAt } from '@/engine/pdf/objects';
+import { acroFormOf } from '@/engine/pdf/fields';
+import { rectAt, textAt, valueAt } from '@/engine/pdf/objects';
 import { openPdf } from '@/engine/pdf/open';
+import { inherited } from '@/engine/pdf/relatives';
+import { remember } from '@/engine/remember';
 import { documentOf } from '@/engine/render/sessions';
 import type { PdfSource } from '@/engine/types';
 import { isShown } from '../annotations';
-import { inherited, rectAt } from '../lookups';
 import { pageSpaceOf } from '../page-space';
-import { remember } from '../remember';
-import {
-  acroFormOf,
-  hasFlag,
-  isOn,
-  isToggle,
-  maxLengthOf,
-  optionsOf,
-  stateOf,
-  textsOf,
-  widgetsOf,
-  type Widget,
-} from './widgets';
+import { hasFlag, isOn, isToggle, maxLengthOf, optionsOf, stateOf, textsOf, widgetsOf, type Widget } from './widgets';
 
 /** A saved file must hold neither a password nor a path on the phone. */
 const NOT_FILLED = ['readOnly', 'password', 'fileSelect'] as const;

@@ -1,13 +1,13 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
-import { PDFArray, PDFDict, PDFHexString, PDFName, PDFStream, type PDFDocument, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFStream, type PDFDocument } from 'pdf-lib';
 import type { FieldKind, FieldOption } from '@/domain/form';
-import { dictAt, dictsAt, isDict, itemsAt, nameAt, numberAt, textAt, valueAt } from '@/engine/pdf/objects';
-import { lineageOf } from '@/engine/pdf/page-tree';
+import { isWidget } from '@/engine/pdf/fields';
+import { dictsAt, itemsAt, keyOf, nameAt, numberAt, textAt, valueAt } from '@/engine/pdf/objects';
+import { inherited, lineageOf } from '@/engine/pdf/relatives';
 import { decodeStream } from '@/engine/pdf/streams';
 import { textOf } from '@/engine/pdf/strings';
 import { normalAppearances } from '../annotations';
-import { inherited } from '../lookups';
 
 /** One place where a field shows. Fields are found through these, since the list of fields is often incomplete. */
 export interface Widget {
@@ -33,18 +33,10 @@ const FLAGS = {
   comb: 1 << 24,
 };
 
-export const OFF = PDFName.of('Off');
-
-export function acroFormOf(doc: PDFDocument): PDFDict | undefined {
-  return dictAt(doc.catalog, 'AcroForm');
-}
+export const OFF = keyOf('Off');
 
 export function hasFlag({ lineage }: Pick<Widget, 'lineage'>, flag: keyof typeof FLAGS): boolean {
   return Boolean((inherited(numberAt, lineage, 'Ff') ?? 0) & FLAGS[flag]);
-}
-
-export function isWidget(annotation: PDFObject | undefined): boolean {
-  return isDict(annotation) && nameAt(annotation, 'Subtype') === 'Widget';
 }
 
 export function isToggle({ kind }: { kind: FieldKind }): boolean {
