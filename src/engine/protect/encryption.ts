@@ -19,17 +19,13 @@ function randomBytes(count: number): Uint8Array {
   return crypto.getRandomValues(new Uint8Array(count));
 }
 
-/** Algorithms 8 and 9: the entry that checks a password, and the file key wrapped with it. */
-function passwordEntries(
-  password: Uint8Array,
-  fileKey: Uint8Array,
-  userEntry: Uint8Array = new Uint8Array(),
-): { check: Uint8Array; wrappedKey: Uint8Array } {
+/** Algorithm 8: the entry that checks the password, and the file key wrapped with it. */
+function passwordEntries(password: Uint8Array, fileKey: Uint8Array): { check: Uint8Array; wrappedKey: Uint8Array } {
   const checkSalt = randomBytes(8);
   const keySalt = randomBytes(8);
   return {
-    check: joinBytes([hashPassword(password, checkSalt, userEntry), checkSalt, keySalt]),
-    wrappedKey: cbcWithKey(hashPassword(password, keySalt, userEntry))(ZERO_IV, fileKey),
+    check: joinBytes([hashPassword(password, checkSalt), checkSalt, keySalt]),
+    wrappedKey: cbcWithKey(hashPassword(password, keySalt))(ZERO_IV, fileKey),
   };
 }
 
@@ -50,8 +46,9 @@ export function createEncryption({ password, permissionFlags }: Protection): Enc
   const cbc = cbcWithKey(fileKey);
   const userPassword = new TextEncoder().encode(preparePassword(password)).subarray(0, PASSWORD_MAX_BYTES);
   const user = passwordEntries(userPassword, fileKey);
-  // Nobody ever learns the owner's password, so the permissions bind everybody.
-  const owner = passwordEntries(randomBytes(32), fileKey, user.check);
+  // Nobody has the owner's password, so the permissions bind everybody. The entries of a password that nobody knows
+  // are random bytes, and drawing them directly halves the hashing.
+  const owner = { check: randomBytes(48), wrappedKey: randomBytes(32) };
 
   return {
     dictionary:

@@ -10,11 +10,11 @@ function digest(algorithm: (typeof DIGESTS)[number], bytes: Uint8Array): Uint8Ar
   return latin1fromString(forge.md[algorithm].create().update(latin1toString(bytes)).digest().getBytes());
 }
 
-/** ISO 32000-2, algorithm 2.B. `userEntry` is empty for the user's password, and U for the owner's. */
-export function hashPassword(password: Uint8Array, salt: Uint8Array, userEntry: Uint8Array): Uint8Array {
-  let key = digest('sha256', joinBytes([password, salt, userEntry]));
+/** ISO 32000-2, algorithm 2.B, for the user's password. */
+export function hashPassword(password: Uint8Array, salt: Uint8Array): Uint8Array {
+  let key = digest('sha256', joinBytes([password, salt]));
   for (let round = 1; ; round++) {
-    const repeated = joinBytes(new Array<Uint8Array>(64).fill(joinBytes([password, key, userEntry])));
+    const repeated = joinBytes(new Array<Uint8Array>(64).fill(joinBytes([password, key])));
     const mixed = cbcWithKey(key.subarray(0, 16))(key.subarray(16, 32), repeated);
     key = digest(DIGESTS[mixed.subarray(0, 16).reduce((sum, byte) => sum + byte, 0) % 3], mixed);
     if (round >= MIN_ROUNDS && mixed[mixed.length - 1] <= round - 32) return key.subarray(0, 32);
