@@ -18,7 +18,7 @@ const CONFIDENCE_CUES = ['score', 'anyPrint', 'lettering', 'inkInMargin', 'const
 /** The scenes cannot teach these: their paper has no brighteners, and IoU does not know that cutting is the worse error. */
 const FIXED_WEIGHTS = { bluerAllRound: 1.2, area: 2 };
 /** The empty scenes are built to deceive, far more than real desks are, so a missed document counts for more. */
-const MISS_IMPORTANCE = 6;
+const MISS_IMPORTANCE = 4;
 
 export function toLesson(pixels: Pixels, truth?: Quad): Lesson {
   const survey = surveyPhoto(pixels);
@@ -28,7 +28,7 @@ export function toLesson(pixels: Pixels, truth?: Quad): Lesson {
     return {
       cues: candidate.cues,
       overlap: truth ? overlap({ corners, confidence: 1 }, truth) : 0,
-      isBorderless: isBorderless(survey.patches, candidate.outline),
+      isBorderless: isBorderless(survey.patches, candidate),
     };
   });
   return { hasDocument: truth !== undefined, candidates };
@@ -55,7 +55,7 @@ function whetherToCrop({ candidates, hasDocument }: Lesson, ranking: Cues): Deci
 
 export function learnWeights(lessons: Lesson[]): { ranking: Cues; confidence: Cues } {
   const choices = lessons.flatMap(whichOutline);
-  const ranking = fitSoftmax(choices, Object.keys(choices[0].options[0]), 0.2, FIXED_WEIGHTS);
+  const ranking = fitSoftmax(choices, Object.keys(choices[0].options[0]), 0.1, FIXED_WEIGHTS);
   const verdicts = lessons.flatMap((lesson) => whetherToCrop(lesson, ranking));
   return { ranking, confidence: fitSoftmax(verdicts, CONFIDENCE_CUES, 1) };
 }

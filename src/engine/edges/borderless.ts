@@ -1,3 +1,4 @@
+import type { Candidate } from './cues';
 import { lineThrough } from './line-fit';
 import { mean } from './measures';
 import type { Outline } from './outlines';
@@ -9,7 +10,10 @@ const UNEVEN_LIGHT = 250;
 /** 0.7°, which a hand-held camera seldom manages on all four sides. */
 const LEVEL = 0.012;
 /** The share of the picture that a short line of text takes. */
-const LINE_OF_TEXT = 0.005;
+const LINE_OF_TEXT = 0.01;
+const FAINT_TEXT = 0.15;
+/** Even a white desk mostly differs from the sheet on it by more than this. */
+const SAME_PAPER = 0.5;
 
 function isRimWhite({ all, columns, rows, white }: Patches, tolerance: number): boolean {
   const rim = all.filter((_, i) => i < columns || i >= (rows - 1) * columns || (i + 1) % columns <= 1);
@@ -23,13 +27,19 @@ function hasTextOutside({ all, columns }: Patches, { corners }: Outline): boolea
     const y = (Math.floor(i / columns) + 0.5) * PATCH_SIZE;
     return sides.some((side) => (x - side.x) * side.dy - (y - side.y) * side.dx > PATCH_SIZE);
   };
-  return mean(all, ({ text }, i) => (isOutside(i) ? text : 0)) > LINE_OF_TEXT;
+  return mean(all, ({ text }, i) => Number(text > FAINT_TEXT && isOutside(i))) > LINE_OF_TEXT;
 }
 
-/** Whether the picture is itself the page, so that `outline` is only a table or a figure on it. */
-export function isBorderless(patches: Patches, outline: Outline): boolean {
+/** Whether the picture is itself the page, so that the candidate is only a table or a figure on it. */
+export function isBorderless(patches: Patches, { outline, cues }: Candidate): boolean {
   if (!isRimWhite(patches, UNEVEN_LIGHT)) return false;
   const isLevel = outline.sides.every(({ track: { line } }) => Math.abs(line.dx * line.dy) < LEVEL);
   // A sheet on a white desk can show any one of these signs.
-  return [isLevel, isRimWhite(patches, EVEN_LIGHT), hasTextOutside(patches, outline)].filter(Boolean).length >= 2;
+  const signs = [
+    isLevel,
+    isRimWhite(patches, EVEN_LIGHT),
+    hasTextOutside(patches, outline),
+    cues.difference < SAME_PAPER,
+  ];
+  return signs.filter(Boolean).length >= 2;
 }

@@ -16,8 +16,10 @@ export interface Candidate {
 
 /** An outline under a tenth of the photo is more likely a key, a label or a portrait. */
 const SMALL_AREA = 0.1;
-/** Added to the print everywhere, so that shares of a blank photo's print go by area. */
-const TRACE_OF_PRINT = 0.001;
+/** The share of a sheet that a few words cover. */
+const A_FEW_WORDS = 0.02;
+/** About 9°, which another lens or a cropped photo can cause. */
+const TOLERABLE_SKEW = 0.15;
 
 /** `readings` has a gap for each side that is the photo's frame. */
 function cuesOf({ planes, patches }: Survey, { corners, sides }: Outline, readings: (SideReading | undefined)[]): Cues {
@@ -47,16 +49,16 @@ function cuesOf({ planes, patches }: Survey, { corners, sides }: Outline, readin
 
     text: Math.sqrt(text),
     lettering,
-    anyPrint: saturate(print, 0.02),
-    shareOfPrint: Math.min(1, (area * (print + TRACE_OF_PRINT)) / (patches.meanPrint + TRACE_OF_PRINT)),
+    anyPrint: saturate(print, A_FEW_WORDS),
 
     area,
     small: Math.max(0, Math.log(SMALL_AREA / area)),
     offCentre,
-    skew: saturate(skew, 0.15),
+    skew: saturate(skew, TOLERABLE_SKEW),
     tilt,
     oddProportions: oddness,
-    sidesOnFrame: 4 - inView.length,
+    sideOnFrame: Number(inView.length < 4),
+    secondSideOnFrame: Number(inView.length < 3),
     outOfFrame: 4 * mean(sides, ({ track, from, to }) => 1 - total(track, TALLY.seen, from, to) / (to - from)),
   };
 }

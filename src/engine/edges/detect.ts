@@ -27,7 +27,7 @@ export function detectInPixels(pixels: Pixels): Detection {
   if (Math.min(width, height) < Math.max(MIN_SIDE_PIXELS, width / MAX_ASPECT, height / MAX_ASPECT)) return NOTHING;
   const survey = surveyPhoto(pixels);
   const best = chooseBest(findCandidates(survey), weights.ranking);
-  if (!best || isBorderless(survey.patches, best.outline)) return NOTHING;
+  if (!best || isBorderless(survey.patches, best)) return NOTHING;
   const confidence = 1 / (1 + Math.exp(-weigh(best.cues, weights.confidence)));
   if (confidence < MIN_CONFIDENCE) return { corners: FULL_FRAME, confidence };
   const corners = fromTopLeft(snapCorners(pixels, survey.planes, best.outline));

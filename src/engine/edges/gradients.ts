@@ -20,9 +20,9 @@ function keepStronger({ across, down, energy }: Gradients, plane: Int16Array, wi
     const above = plane[i + 1 - width];
     const below = plane[i + 1 + width];
     const rightSum = above + 2 * plane[i + 1] + below;
-    const dx = rightSum - leftSum;
-    const dy = leftRise + 2 * middleRise + below - above;
-    const squared = Math.imul(dx, dx) + Math.imul(dy, dy);
+    const dx = (rightSum - leftSum) | 0;
+    const dy = (leftRise + 2 * middleRise + below - above) | 0;
+    const squared = (Math.imul(dx, dx) + Math.imul(dy, dy)) | 0;
     if (squared > energy[i]) {
       energy[i] = squared;
       across[i] = dx;

@@ -9,6 +9,8 @@ export interface Interior {
   lettering: number;
 }
 
+/** Keeps `lettering` near 0 on a surface with no texture at all. */
+const NOISE_TEXTURE = 2;
 const GRID = 8;
 /** Where the grid's rows and columns lie, from 0 to 1. They keep clear of the sides. */
 const PLACES = Array.from({ length: GRID }, (_, i) => (i + 0.8) / (GRID + 0.6));
@@ -23,7 +25,7 @@ export function readInterior(patches: Patches, [a, b, c, d]: Quad): Interior {
       sums.print += patch.print;
       sums.text += patch.text;
       sums.strokes += patch.strokes;
-      sums.texture += patch.ink + patch.roughness + 2;
+      sums.texture += patch.ink + patch.roughness + NOISE_TEXTURE;
     }
   }
   return { print: sums.print / GRID ** 2, text: sums.text / GRID ** 2, lettering: sums.strokes / sums.texture };

@@ -12,6 +12,7 @@ const MAX_JOINED = 140;
 const MAX_LINES = 56;
 /** How far, in pixels, a segment may lie from the line that it joins. */
 const MAX_MISS = 2;
+/** About 9°, by which a short segment's direction can be off. */
 const PARALLEL_SINE = 0.15;
 
 function miss(line: Line, { line: part, length }: Segment): number {

@@ -1,5 +1,4 @@
 import { clamp } from '@/domain/geometry';
-import { mean } from './measures';
 import { larger, type Planes } from './planes';
 
 /** What one small square of the photo looks like. */
@@ -26,10 +25,11 @@ export interface Patches {
   columns: number;
   rows: number;
   white: number;
-  meanPrint: number;
 }
 
 export const PATCH_SIZE = 8;
+/** The patches beside an edge are those this many pixels from it. */
+export const BESIDE = 7;
 const BLOCKS = (PATCH_SIZE / 2) ** 2;
 /** The brightest few patches may be glare, so white is read just below them. */
 const WHITE_RANK = 0.96;
@@ -38,6 +38,10 @@ const PALE_RANGE = 900;
 /** Sensor noise stays under the first level of `strokes`, and black text passes the second. */
 const NOISE_STROKES = 8;
 const TEXT_STROKES = 38;
+/** Carpet and stone make strokes too, about this many for each unit of their roughness. */
+const TEXTURE_STROKES = 0.7;
+/** Marks and texture of 2% leave a patch half bare. Blank paper has under 1%. */
+const HALF_BARE = 20;
 
 function measure({ width, light, paper }: Planes, left: number, top: number): Patch {
   let [xx, yy, xy, ink, ground, roughness] = [0, 0, 0, 0, 0, 0];
@@ -80,13 +84,14 @@ export function toPatches(planes: Planes): Patches {
   );
   const white = new Int16Array(all.map(({ light }) => light)).sort()[Math.floor(all.length * WHITE_RANK)];
   for (const patch of all) {
-    const lettering = (patch.strokes - 0.7 * patch.roughness - NOISE_STROKES) / (TEXT_STROKES - NOISE_STROKES);
+    const lettering =
+      (patch.strokes - TEXTURE_STROKES * patch.roughness - NOISE_STROKES) / (TEXT_STROKES - NOISE_STROKES);
     patch.pale = clamp(1 - (white - patch.light) / PALE_RANGE, 0, 1);
     patch.print = clamp(lettering, 0, 1) * Math.min(1, 1.5 * patch.pale);
     patch.text = patch.print * clamp(1.5 - (4 * patch.roughness) / (patch.strokes + 1), 0, 1);
-    patch.bare = clamp(1.5 - (patch.ink + patch.roughness) / 20, 0, 1);
+    patch.bare = clamp(1.5 - (patch.ink + patch.roughness) / HALF_BARE, 0, 1);
   }
-  return { all, columns, rows, white, meanPrint: mean(all, ({ print }) => print) };
+  return { all, columns, rows, white };
 }
 
 /** The nearest patch within the frame. */

@@ -13,12 +13,14 @@ export interface Planes extends Size {
   blue: Int16Array;
 }
 
-/** 400 × 225 for a video frame. More pixels find no more documents. */
-const WORK_AREA = 90_000;
+/** More pixels than this find no more documents. */
+const WORK_AREA = 320 * 240;
 /** Hue counts for more than brightness: it tells white paper from a white desk, and shadows hardly change it. */
 const HUE_GAIN = 3;
 /** Added to each level before its logarithm, which would otherwise magnify the noise in dark places. */
 const BLACK_LEVEL = 32;
+/** Colours are read this many pixels to each side of an edge, clear of its blur. */
+export const FLANK = 3.5;
 
 const LOG_OF_SUM = Int16Array.from({ length: 9 * 256 }, (_, sumOfNine) => 1000 * Math.log(sumOfNine / 9 + BLACK_LEVEL));
 

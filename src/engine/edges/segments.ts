@@ -1,6 +1,6 @@
 import { fitLine, type Line, type Moments } from './line-fit';
-import { patchAt } from './patches';
-import { contrast, indexAt } from './planes';
+import { BESIDE, patchAt } from './patches';
+import { contrast, FLANK, indexAt } from './planes';
 import type { Survey } from './survey';
 import { MIN_TRACE_PIXELS } from './trace';
 
@@ -14,10 +14,12 @@ export interface Segment {
 
 /** A trace that strays further than this from its chord, in pixels, is cut there. */
 const MAX_BEND = 1.8;
+/** White paper on dark wood. It is set high so that a short side outweighs a long streak of grain. */
 const FULL_CONTRAST = 1000;
 /** Segments compete within squares of this size, and within this many directions. */
 const NEIGHBOURHOOD = 64;
 const DIRECTIONS = 8;
+/** Each better segment in the crowd takes off about this share. */
 const CROWDING = 0.3;
 
 /** Paper is pale, and either differs from what it lies on or has a lone hairline around it. */
@@ -28,9 +30,13 @@ function paperLikeness({ planes, patches }: Survey, line: Line, length: number):
   for (let k = 0; k < count; k++) {
     const x = line.x + ((k + 0.5) / count - 0.5) * length * dx;
     const y = line.y + ((k + 0.5) / count - 0.5) * length * dy;
-    const step = contrast(planes, indexAt(planes, x - 3 * dy, y + 3 * dx), indexAt(planes, x + 3 * dy, y - 3 * dx));
-    const right = patchAt(patches, x - 7 * dy, y + 7 * dx);
-    const left = patchAt(patches, x + 7 * dy, y - 7 * dx);
+    const step = contrast(
+      planes,
+      indexAt(planes, x - FLANK * dy, y + FLANK * dx),
+      indexAt(planes, x + FLANK * dy, y - FLANK * dx),
+    );
+    const right = patchAt(patches, x - BESIDE * dy, y + BESIDE * dx);
+    const left = patchAt(patches, x + BESIDE * dy, y - BESIDE * dx);
     const distinctness = Math.sqrt(Math.min(1, step / FULL_CONTRAST)) + (right.bare + left.bare) / 5;
     total += distinctness * (0.3 + Math.max(right.pale, left.pale));
   }

@@ -3,9 +3,9 @@ import { pointOn } from './line-fit';
 import { saturate } from './measures';
 import type { Side } from './outlines';
 import { patchAt } from './patches';
-import { contrast, indexAt, isInFrame } from './planes';
+import { contrast, FLANK, indexAt, isInFrame } from './planes';
 import type { Survey } from './survey';
-import { clarityOf, FLANK, PAST_CORNER, share, STATION_SPACING, TALLY } from './tracks';
+import { clarityOf, NEAR_CORNER, share, STATION_SPACING, TALLY, USUAL_REACH } from './tracks';
 
 /** The two strips along a side, compared. All but `bluer` run from 0 to 1. */
 interface Flanks {
@@ -36,8 +36,8 @@ export interface SideReading {
 const SAMPLES = 20;
 /** Far enough out, in pixels, for a whole patch to be clear of the edge. */
 const BEYOND_EDGE = 11;
-/** A corner that is out of the frame gets the benefit of the doubt. */
-const UNSEEN_REACH = 0.7;
+/** The change of each kind that is plain to the eye, in the planes' units. Each cue is scaled by its own. */
+const PLAIN = { blue: 50, colour: 60, light: 100, otherPaper: 200 };
 
 function readFlanks({ planes, patches }: Survey, { track: { line }, from, to }: Side): Flanks {
   const { paper, light, red, blue } = planes;
@@ -54,15 +54,15 @@ function readFlanks({ planes, patches }: Survey, { track: { line }, from, to }: 
     sums.red += red[inside] - red[outside];
     sums.blue += blue[inside] - blue[outside];
     sums.clarity += clarityOf(contrast(planes, inside, outside));
-    sums.bluer += clamp((blue[inside] - blue[outside]) / 50, -1, 1);
-    sums.ink += Math.min(1, (paper[inside] - light[inside]) / 100);
+    sums.bluer += clamp((blue[inside] - blue[outside]) / PLAIN.blue, -1, 1);
+    sums.ink += Math.min(1, (paper[inside] - light[inside]) / PLAIN.light);
     sums.bare += patchAt(patches, x - BEYOND_EDGE * inX, y - BEYOND_EDGE * inY).bare;
   }
   const count = Math.max(1, sums.count);
   return {
     clarity: sums.clarity / count,
-    difference: saturate((Math.abs(sums.light) + Math.abs(sums.red) + Math.abs(sums.blue)) / count, 60),
-    darkerInside: saturate(Math.max(0, -sums.light) / count, 100),
+    difference: saturate((Math.abs(sums.light) + Math.abs(sums.red) + Math.abs(sums.blue)) / count, PLAIN.colour),
+    darkerInside: saturate(Math.max(0, -sums.light) / count, PLAIN.light),
     bluer: sums.bluer / count,
     inkInside: sums.ink / count,
     bareOutside: sums.bare / count,
@@ -82,14 +82,11 @@ function readEnd(
   };
   // Two places past the corner are tried, since one may fall on print.
   const change = Math.min(contrast(planes, marginAt(-4), marginAt(4)), contrast(planes, marginAt(-4), marginAt(7)));
-  const overshoot = share(
-    track,
-    TALLY.support,
-    corner + PAST_CORNER.near * outwards,
-    corner + PAST_CORNER.far * outwards,
-  );
-  const reach = share(track, TALLY.traced, corner - outwards, corner - 8 * outwards, UNSEEN_REACH);
-  return { reach, overshoot, runsOn: overshoot * (1 - saturate(change, 200)) };
+  const near = NEAR_CORNER.from * outwards;
+  const far = NEAR_CORNER.to * outwards;
+  const overshoot = share(track, TALLY.support, corner + near, corner + far);
+  const reach = share(track, TALLY.traced, corner - near, corner - far, USUAL_REACH);
+  return { reach, overshoot, runsOn: overshoot * (1 - saturate(change, PLAIN.otherPaper)) };
 }
 
 export function readSide(survey: Survey, side: Side): SideReading {

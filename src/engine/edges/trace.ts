@@ -10,7 +10,7 @@ const MAX_GAP = 3;
 const MAX_STEPS = 500;
 export const MIN_TRACE_PIXELS = 10;
 /** Any trace that is long enough crosses a grid of this spacing, so only the grid is searched for starts. */
-const START_SPACING = 4;
+const START_SPACING = 8;
 
 const TRIED = 1;
 export const TRACED = 2;
@@ -48,6 +48,8 @@ function follow(
     if (marks[i] === TRACED) return;
     const turn = (down[i] * normalX - across[i] * normalY) / (across[i] * normalX + down[i] * normalY);
     gap = crest < KEEP_GRADIENT || Math.abs(turn) > MAX_TURN ? gap + 1 : 0;
+    // A start that leads nowhere is noise, and is given up sooner than an edge that is under way.
+    if (gap > 1 && path.length < 4) return;
     if (gap > 0) continue;
     marks[i] = TRIED;
     path.push(i);

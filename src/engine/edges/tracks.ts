@@ -1,7 +1,7 @@
 import { clamp, type Size } from '@/domain/geometry';
 import { pointOn, type Line } from './line-fit';
-import { patchAt } from './patches';
-import { contrast, indexAt, isInFrame } from './planes';
+import { BESIDE, patchAt } from './patches';
+import { contrast, FLANK, indexAt, isInFrame } from './planes';
 import type { Survey } from './survey';
 import { TRACED } from './trace';
 
@@ -31,20 +31,22 @@ export const TALLY = {
   lighter: 5,
 } as const;
 
-type Tally = (typeof TALLY)[keyof typeof TALLY];
+export type Tally = (typeof TALLY)[keyof typeof TALLY];
 
 const TALLIES = Object.keys(TALLY).length;
 /** In pixels. */
 export const STATION_SPACING = 3;
-/** Colours are read this far to each side, clear of the edge's blur. */
-export const FLANK = 3.5;
-/** The stations beyond a corner in which an edge counts as running on. The nearest are left for blur. */
-export const PAST_CORNER = { near: 2, far: 9 };
+/** The stations to each side of a corner by which it is judged. The nearest are left out, as a card is round there. */
+export const NEAR_CORNER = { from: 2, to: 9 };
+/** The share of those that an edge is expected to cover. A corner out of the frame is credited with it. */
+export const USUAL_REACH = 0.7;
 const STRAIGHTNESS_BY_OFFSET = [1, 1, 0.6, 0];
 /** The tangent of the angle by which an edge may differ from the line. */
 const MAX_SLANT = 0.4;
 /** White paper on pale wood has about this much. */
 const CLEAR_CONTRAST = 500;
+/** A step of 3% is beyond noise. */
+const SURELY_LIGHTER = 30;
 /** What an edge with the same colour on both sides is worth, away from print. */
 const HAIRLINE_SUPPORT = 0.7;
 
@@ -68,15 +70,16 @@ function measureStation(survey: Survey, { line, totals }: Track, at: number, x: 
   const { dx, dy } = line;
   const right = indexAt(planes, x - FLANK * dy, y + FLANK * dx);
   const left = indexAt(planes, x + FLANK * dy, y - FLANK * dx);
-  totals[at + TALLY.lighter] = clamp((planes.paper[right] - planes.paper[left]) / 30, -1, 1);
+  totals[at + TALLY.lighter] = clamp((planes.paper[right] - planes.paper[left]) / SURELY_LIGHTER, -1, 1);
   const offset = offsetOfEdge(survey, line, indexAt(planes, x, y));
   if (offset < 0) return;
   const step = contrast(planes, right, left);
   const clarity = clarityOf(step);
   const print = Math.max(
-    patchAt(patches, x - 7 * dy, y + 7 * dx).print,
-    patchAt(patches, x + 7 * dy, y - 7 * dx).print,
+    patchAt(patches, x - BESIDE * dy, y + BESIDE * dx).print,
+    patchAt(patches, x + BESIDE * dy, y - BESIDE * dx).print,
   );
+  // Amid print, a hairline is more likely a rule or a row of letters.
   const asHairline = HAIRLINE_SUPPORT * (1 - 0.6 * print);
   totals[at + TALLY.traced] = 1;
   totals[at + TALLY.straight] = STRAIGHTNESS_BY_OFFSET[offset];

@@ -1,6 +1,6 @@
 import type { Point, Size } from '@/domain/geometry';
 import { distanceToCrossing, pointOn, sineBetween } from './line-fit';
-import { PAST_CORNER, STATION_SPACING, TALLY, total, type Track } from './tracks';
+import { NEAR_CORNER, STATION_SPACING, TALLY, total, USUAL_REACH, type Tally, type Track } from './tracks';
 
 /** A track taken one way: twice its index, plus 1 if it is taken backwards. */
 export type Way = number;
@@ -38,31 +38,41 @@ const MAX_OUTSIDE = 0.25;
 const BREAK_EVEN = 0.4;
 /** Paper is mostly, but far from always, lighter than its ground. */
 const LIGHTER_INSIDE = 0.15;
+/** So a side on the frame counts a little against its outline. */
+const FRAME_SUPPORT = 0.27;
 
-/** A bold edge that runs on past a corner says more than a faint one, which may be the desk's grain. */
-const overshoot = (track: Track, from: number, to: number): number =>
-  total(track, TALLY.support, from, to) + 1.5 * total(track, TALLY.bold, from, to);
+/** What a corner at `station` gains for a side that lies towards `way`: the edge should reach it, and stop there. */
+function meritOfEnd(track: Track, station: number, way: number): number {
+  if (track.isFrame) return 0;
+  const near = way * NEAR_CORNER.from;
+  const far = way * NEAR_CORNER.to;
+  const within = (tally: Tally): number => way * total(track, tally, station + near, station + far);
+  const past = (tally: Tally): number => way * total(track, tally, station - far, station - near);
+  const reach = within(TALLY.traced) - USUAL_REACH * within(TALLY.seen);
+  // A bold edge that runs on says more than a faint one, which may be the desk's grain.
+  return 1.5 * (reach - past(TALLY.bold)) - past(TALLY.support);
+}
 
 /** Where `other` crosses `track`: first for the way forwards, then backwards. */
 function milestonesAt(track: Track, other: Track): Milestone[] {
   const station = Math.round(distanceToCrossing(track.line, other.line) / STATION_SPACING) | 0;
   const seen = total(track, TALLY.seen, 0, station);
-  const support = track.isFrame ? BREAK_EVEN * seen : total(track, TALLY.support, 0, station);
+  const support = track.isFrame ? FRAME_SUPPORT * seen : total(track, TALLY.support, 0, station);
   const lighter = LIGHTER_INSIDE * total(track, TALLY.lighter, 0, station);
-  const earlier = overshoot(track, station - PAST_CORNER.far, station - PAST_CORNER.near);
-  const later = overshoot(track, station + PAST_CORNER.near, station + PAST_CORNER.far);
-  const going = (way: number, behind: number, ahead: number): Milestone => {
+  const going = (way: number, asStart: number, asEnd: number): Milestone => {
     const merit = lighter + way * (support - BREAK_EVEN * seen);
     return {
       station,
       distance: (way * station) | 0,
       seen: (way * seen) | 0,
       support: (way * support) | 0,
-      meritAsStart: (100 * (-merit - behind)) | 0,
-      meritAsEnd: (100 * (merit - ahead)) | 0,
+      meritAsStart: (100 * (asStart - merit)) | 0,
+      meritAsEnd: (100 * (asEnd + merit)) | 0,
     };
   };
-  return [going(1, earlier, later), going(-1, later, earlier)];
+  const forwards = meritOfEnd(track, station, 1);
+  const backwards = meritOfEnd(track, station, -1);
+  return [going(1, forwards, backwards), going(-1, backwards, forwards)];
 }
 
 export function findTurns(tracks: Track[], { width, height }: Size): Turn[] {
