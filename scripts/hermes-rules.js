@@ -48,6 +48,10 @@ module.exports = {
       selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
       message: 'A phone decodes only UTF-8.',
     },
+    {
+      selector: 'JSXOpeningElement[name.name=/^(ActivityIndicator|Slider)$/] > JSXAttribute[name.name="aria-label"]',
+      message: 'On a phone this component ignores aria-label. Use accessibilityLabel.',
+    },
   ],
   'no-restricted-properties': [
     'error',

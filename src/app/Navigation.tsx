@@ -12,6 +12,8 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 const SCREENS = FEATURES.flatMap(({ screens }) => Object.entries(screens)) as [keyof Routes, ComponentType][];
+/** A stroke or a drag here can start at the left edge, which iOS would take for the swipe back. */
+const DRAWN_ON: (keyof Routes)[] = ['scan', 'idCard', 'signaturePad', 'sign', 'redact'];
 
 export function Navigation(): ReactNode {
   const { canvas, isDark } = usePalette();
@@ -23,7 +25,12 @@ export function Navigation(): ReactNode {
           <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
             <Stack.Screen name="tabs" component={Tabs} />
             {SCREENS.map(([name, screen]) => (
-              <Stack.Screen key={name} name={name} component={screen} />
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen}
+                options={{ gestureEnabled: !DRAWN_ON.includes(name) }}
+              />
             ))}
           </Stack.Navigator>
         </LayerHost>

@@ -7,6 +7,8 @@ interface LabelProps extends TextProps {
   type?: keyof typeof TYPE;
   color?: ColorName;
   centered?: boolean;
+  /** On a phone only a View knows this by that name. */
+  'aria-live'?: 'polite';
 }
 
 /** All text on screen. It shrinks and wraps within a row. */
@@ -15,6 +17,7 @@ export function Label({ type = 'body', color = 'ink', centered, style, ...text }
   return (
     <Text
       maxFontSizeMultiplier={2}
+      accessibilityLiveRegion={text['aria-live']}
       {...text}
       style={[TYPE[type], { color: palette[color], flexShrink: 1 }, centered && { textAlign: 'center' }, style]}
     />

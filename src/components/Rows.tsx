@@ -77,17 +77,18 @@ export function SliderRow({ label, valueText, value, min, max, step, onChange }:
         <Label type="hint">{valueText}</Label>
       </View>
       <Slider
-        aria-label={label}
-        // A phone's accessibility values are whole numbers.
+        // The phone's slider takes no aria props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuenow={Math.round(((value - min) / (max - min || 1)) * 100)}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        // The slider takes a value of 0 for no value, so its own scale starts there.
+        value={value - min}
+        maximumValue={max - min}
         step={step}
-        onValueChange={onChange}
+        onValueChange={(offset) => onChange(min + offset)}
         minimumTrackTintColor={brand}
         maximumTrackTintColor={outline}
         thumbTintColor={brand}

@@ -14,7 +14,15 @@ export function OpeningView({ opening }: { opening: Exclude<Opening, { phase: 'o
   const { brand } = usePalette();
   switch (opening.phase) {
     case 'loading':
-      return <ActivityIndicator size="large" color={brand} aria-label={t('opening')} style={layout.fill} />;
+      return (
+        <ActivityIndicator
+          size="large"
+          color={brand}
+          accessible
+          accessibilityLabel={t('opening')}
+          style={layout.fill}
+        />
+      );
     case 'locked':
       return <LockedDocument unlock={opening.unlock} />;
     case 'failed':

@@ -1,6 +1,6 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/constants/icons';
@@ -30,7 +30,6 @@ function SheetPanel({ title, onClose, holdsList, children }: SheetProps): ReactN
   const colors = { backgroundColor: card, borderColor: line, paddingBottom: useSafeAreaInsets().bottom };
   const arrival = useArrival(300);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - arrival.get()) * 320 }] }));
-  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Animated.View
       role="dialog"

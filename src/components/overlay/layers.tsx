@@ -1,5 +1,5 @@
 import { Fragment, useId, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { layout } from '../layout';
 import { PaletteContext, usePalette } from '../palette';
@@ -12,6 +12,8 @@ const useLayers = create<Record<string, ReactNode>>(() => ({}));
 export function Layer({ children }: { children: ReactNode }): null {
   const id = useId();
   const palette = usePalette();
+  // A layer makes room only for a keyboard that opens after it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => {
     useLayers.setState({ [id]: <PaletteContext value={palette}>{children}</PaletteContext> });
   }, [id, palette, children]);

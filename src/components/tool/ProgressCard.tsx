@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -17,6 +18,8 @@ export function ProgressCard({ jobId, onCancel }: { jobId: string; onCancel(): v
   const { t } = useTranslation();
   const { brand, line } = usePalette();
   const { step, progress } = useStore(useRuntime().jobs.active, (jobs) => jobs[jobId]) ?? FINISHING;
+  // The engine stops when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.round(progress * 100);
   return (
     <Card>

@@ -33,7 +33,7 @@ export function TextFileCard({ file, preview, choose }: TextFile): ReactNode {
           {preview?.phase === 'done' ? (
             <Label numberOfLines={PREVIEW_LINES}>{preview.result}</Label>
           ) : (
-            <ActivityIndicator color={brand} aria-label={t('common:job.reading')} />
+            <ActivityIndicator color={brand} accessible accessibilityLabel={t('common:job.reading')} />
           )}
         </View>
       )}

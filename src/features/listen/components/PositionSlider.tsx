@@ -42,7 +42,8 @@ export const PositionSlider = memo(function PositionSlider({
 
   return (
     <Slider
-      aria-label={t('position')}
+      accessibilityLabel={t('position')}
+      accessibilityValue={{ text: valueText }}
       aria-valuenow={Math.round((position / player.pageCount) * 100)}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -68,7 +68,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'paywall'>): ReactNode
           <Headline />
         </Arriving>
         <Arriving turn={1}>
-          {isFetching && <ActivityIndicator color={brand} aria-label={t('loadingPlans')} style={styles.loading} />}
+          {isFetching && (
+            <ActivityIndicator color={brand} accessible accessibilityLabel={t('loadingPlans')} style={styles.loading} />
+          )}
           {!isFetching && !chosen && (
             <Notice tone="danger" text={t('problems.noPlans')}>
               <IconButton icon="refresh-cw" color="danger" label={t('common:retry')} onPress={() => refetch()} />

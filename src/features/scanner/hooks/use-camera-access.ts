@@ -12,8 +12,9 @@ export function useCameraAccess(): CameraAccess {
   const [hasAsked, setHasAsked] = useState(false);
 
   useEffect(() => {
+    // On Android, `canAskAgain` stays false for good once the prompt has been closed without an answer.
     check()
-      .then((known) => (known.granted || !known.canAskAgain ? known : onErrand(request)))
+      .then((known) => (known.granted ? known : onErrand(request)))
       .catch(ignore)
       .finally(() => setHasAsked(true));
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && check().catch(ignore));

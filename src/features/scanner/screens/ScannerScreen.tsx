@@ -40,11 +40,9 @@ export function ScannerScreen({ route, navigation }: ScreenProps<'scan'> | Scree
   const wantedMode = route.name === 'idCard' ? 'idCard' : 'document';
 
   useLayoutEffect(() => {
-    // A corner handle near the left edge would otherwise start the swipe that closes the screen.
-    navigation.setOptions({ gestureEnabled: false });
     scanner.warmUp();
     if (scanner.state.getState().pages.length === 0) scanner.change(emptyScan(wantedMode)).catch(ignore);
-  }, [navigation, scanner, wantedMode]);
+  }, [scanner, wantedMode]);
 
   const dismiss = (): void => setPrompt(null);
   const goTo: GoTo = (next, id) => {

@@ -21,7 +21,7 @@ export function StageFootnote({ placements: { selected, change }, hint, isUpdati
   const { brand, well } = usePalette();
   return (
     <View style={[layout.tightRow, styles.corner]}>
-      {isUpdating && <ActivityIndicator color={brand} aria-label={t('form.updating')} />}
+      {isUpdating && <ActivityIndicator color={brand} accessible accessibilityLabel={t('form.updating')} />}
       {selected && (
         <Chip
           icon="copy"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ interface FindBarProps {
 
 export function FindBar({ query, onChange, onClose }: FindBarProps): ReactNode {
   const { t } = useTranslation('viewer');
-  useBackButton(onClose);
+  useBackButton(onClose, useIsFocused());
   return (
     <Bar edge="top">
       <IconButton icon="arrow-left" label={t('find.close')} onPress={onClose} />
@@ -62,7 +63,7 @@ export function MatchBar({ query, cursor, pageCount }: MatchBarProps): ReactNode
         <Label type="hint" color={index >= 0 ? 'ink' : 'muted'} aria-live="polite">
           {status()}
         </Label>
-        {isSearching && <ActivityIndicator color={brand} aria-label={t('find.searching')} />}
+        {isSearching && <ActivityIndicator color={brand} accessible accessibilityLabel={t('find.searching')} />}
       </View>
       <IconButton icon="chevron-up" label={t('find.previous')} disabled={hasNone} onPress={() => step(-1)} />
       <IconButton icon="chevron-down" label={t('find.next')} disabled={hasNone} onPress={() => step(1)} />

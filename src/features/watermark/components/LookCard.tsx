@@ -13,7 +13,6 @@ interface LookCardProps {
   onChange(changes: Partial<WatermarkStyle>): void;
 }
 
-const HALF_TURN = 180;
 const COLOR_NAMES = Object.keys(MARK_COLORS) as (keyof typeof MARK_COLORS)[];
 
 export function LookCard({
@@ -37,12 +36,11 @@ export function LookCard({
       <SliderRow
         label={t('rotation')}
         valueText={t('degrees', { value: rotationDeg })}
-        // The slider takes a value of 0 for no value, so its own scale starts there.
-        value={rotationDeg + HALF_TURN}
-        min={0}
-        max={2 * HALF_TURN}
+        value={rotationDeg}
+        min={-180}
+        max={180}
         step={5}
-        onChange={(degrees) => onChange({ rotationDeg: degrees - HALF_TURN })}
+        onChange={(degrees) => onChange({ rotationDeg: degrees })}
       />
       <SliderRow
         label={t(isLogo ? 'logoSize' : 'fontSize')}
