@@ -49,14 +49,14 @@ test('documents are sorted, renamed, duplicated, starred and shared, and stay so
   await field(page, 'Name').fill('Sözleşme');
   await button(page, 'Save').click();
   await act(page, 'Sözleşme', 'Duplicate');
-  await act(page, 'Sözleşme (2)', 'Add to favourites');
-  await expect(page.getByRole('img', { name: 'Favourite' })).toBeVisible();
+  await act(page, 'Sözleşme (2)', 'Add to favorites');
+  await expect(page.getByRole('img', { name: 'Favorite' })).toBeVisible();
   await button(page, 'Show as a grid').click();
 
   await page.reload();
   await expect(button(page, 'Show as a list')).toBeVisible();
   await expectListed(page, ['Receipt', 'Sözleşme', 'Sözleşme (2)']);
-  await checkbox(page, 'Favourites').click();
+  await checkbox(page, 'Favorites').click();
   await expectListed(page, ['Sözleşme (2)']);
   await button(page, 'Actions for Sözleşme (2)').click();
   expect(await share(page)).toEqual({ name: 'Sözleşme (2).pdf', bytes: lease });
