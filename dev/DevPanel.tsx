@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Segments } from '@/components/Choices';
 import { Icon } from '@/components/Icon';
-import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
 import { Sheet, SheetRow } from '@/components/overlay/Sheet';
 import { showFailure } from '@/components/overlay/Toast';
 import { usePalette } from '@/components/palette';
 import { SwitchRow } from '@/components/Rows';
+import { Setting } from '@/components/Setting';
 import { Tappable } from '@/components/Tappable';
 import { ProgressCard } from '@/components/tool/ProgressCard';
 import { useJob } from '@/services/jobs/use-job';
@@ -62,10 +61,7 @@ function PanelSheet({ onClose }: { onClose(): void }): ReactNode {
       />
       {VENDORS.map((vendor) => (
         <View key={vendor} style={styles.vendor}>
-          <Label type="hint" color="muted">
-            {devText(vendor)}
-          </Label>
-          <Segments
+          <Setting
             label={devText(vendor)}
             choices={BEHAVIOURS.map((value) => ({ value, label: devText(value) }))}
             value={dev[vendor]}
@@ -103,5 +99,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 8,
     borderBottomRightRadius: 8,
   },
-  vendor: { gap: 6, marginTop: 12 },
+  vendor: { marginTop: 12 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
-import { describeFailure, formatPercent } from '@/services/formats';
+import { formatPercent } from '@/services/formats';
 import type { StartUp } from './start-up';
 
 interface StartUpScreenProps {
@@ -21,11 +22,11 @@ export function StartUpScreen({ state, onRetry }: StartUpScreenProps): ReactNode
           icon="refresh-cw"
           title={t('recovery.title')}
           message={t('recovery.message', { percent: formatPercent(state.progress) })}
-        />
-      ) : (
-        <EmptyState icon="alert-circle" title={t('cannotStart')} message={describeFailure(state.failure)}>
-          <Button label={t('retry')} onPress={onRetry} />
+        >
+          <ProgressBar label={t('recovery.title')} progress={state.progress} />
         </EmptyState>
+      ) : (
+        <FailureState title={t('cannotStart')} failure={state.failure} onRetry={onRetry} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, TOUCH_TARGET, type ColorName } from '@/constants/theme';
 import { Icon } from './Icon';
@@ -44,6 +44,15 @@ export function Button({ look = 'solid', icon, isBusy, style, disabled, ...tappa
   );
 }
 
+/** Two buttons side by side. Long labels stack instead of breaking within a word. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.half}>{button}</View>)}
+    </View>
+  );
+}
+
 export function IconButton({
   icon,
   color,
@@ -65,5 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     justifyContent: 'center',
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

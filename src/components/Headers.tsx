@@ -71,6 +71,11 @@ export function HeaderButton({
   );
 }
 
+export function UndoButton(press: Pick<TappableProps, 'disabled' | 'onPress'>): ReactNode {
+  const { t } = useTranslation();
+  return <HeaderButton isIconOnly icon="corner-up-left" label={t('undo')} {...press} />;
+}
+
 const styles = StyleSheet.create({
   card: { marginHorizontal: TAB_GUTTER, marginTop: 8, borderRadius: RADIUS.header },
   tall: { paddingHorizontal: 20, paddingVertical: 16, gap: 12 },

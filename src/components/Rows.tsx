@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, type ColorName } from '@/constants/theme';
@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Label } from './Label';
 import { layout } from './layout';
 import { usePalette } from './palette';
+import { Card } from './Surfaces';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface RowProps extends Omit<TappableProps, 'children'> {
@@ -55,6 +56,15 @@ export function SwitchRow({
   );
 }
 
+/** A switch that stands alone among a tool's options. */
+export function SwitchCard(row: ComponentProps<typeof SwitchRow>): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <SwitchRow {...row} />
+    </Card>
+  );
+}
+
 interface SliderRowProps {
   label: string;
   /** The value as the user reads it, with its unit. */
@@ -100,6 +110,7 @@ export function SliderRow({ label, valueText, value, min, max, step, onChange }:
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 8 },
+  card: { paddingVertical: 4 },
   track: { width: 48, height: 28, borderRadius: RADIUS.round, borderWidth: 2, padding: 2 },
   thumb: { width: 20, height: 20, borderRadius: RADIUS.round },
   slider: { height: 44 },

@@ -14,7 +14,7 @@ export const CATEGORIES = {
   details: { icon: 'info', color: TILE_COLORS.cyan },
 } satisfies Record<string, { icon: IconName; color: string }>;
 
-export type CategoryId = keyof typeof CATEGORIES;
+type CategoryId = keyof typeof CATEGORIES;
 
 export interface Tool extends ToolTerms {
   category: CategoryId;

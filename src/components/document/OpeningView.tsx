@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Opening } from '@/services/documents/use-open-document';
-import { describeFailure } from '@/services/formats';
-import { EmptyState } from '../EmptyState';
+import { FailureState } from '../FailureState';
 import { layout } from '../layout';
 import { usePalette } from '../palette';
 import { LockedDocument } from './Unlock';
@@ -26,6 +25,6 @@ export function OpeningView({ opening }: { opening: Exclude<Opening, { phase: 'o
     case 'locked':
       return <LockedDocument unlock={opening.unlock} />;
     case 'failed':
-      return <EmptyState icon="alert-circle" title={t('cannotOpen')} message={describeFailure(opening.failure)} />;
+      return <FailureState title={t('cannotOpen')} failure={opening.failure} />;
   }
 }

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
-import { Button } from '../Button';
+import { Button, ButtonRow } from '../Button';
 import { Label } from '../Label';
 import { usePalette } from '../palette';
 import { Layer } from './layers';
@@ -38,8 +38,10 @@ export function Dialog({ title, message, confirm, cancelLabel, onCancel, childre
             {message !== undefined && <Label color="muted">{message}</Label>}
             {children}
             <View style={styles.buttons}>
-              <Button look="raised" label={cancelLabel ?? t('cancel')} onPress={onCancel} style={styles.button} />
-              {confirm && <Button {...confirm} style={styles.button} />}
+              <ButtonRow>
+                <Button look="raised" label={cancelLabel ?? t('cancel')} onPress={onCancel} />
+                {confirm && <Button {...confirm} />}
+              </ButtonRow>
             </View>
           </ScrollView>
         </View>
@@ -51,7 +53,5 @@ export function Dialog({ title, message, confirm, cancelLabel, onCancel, childre
 const styles = StyleSheet.create({
   panel: { width: '85%', maxWidth: 400, maxHeight: '85%', borderRadius: RADIUS.dialog, borderWidth: 1 },
   content: { padding: 24, gap: 12 },
-  // Long labels stack instead of breaking within a word.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 8 },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  buttons: { marginTop: 8 },
 });

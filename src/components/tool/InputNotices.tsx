@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentRecord } from '@/domain/document';
 import type { ProtectionChoice } from '@/services/jobs/use-document-job';
 import { Notice } from '../Notice';
-import { SwitchRow } from '../Rows';
-import { Card } from '../Surfaces';
+import { SwitchCard } from '../Rows';
 
 /** What every tool that writes a PDF says of a protected or digitally signed input. Nothing, for other inputs. */
 export function InputNotices({ record, choice }: { record: DocumentRecord; choice?: ProtectionChoice }): ReactNode {
@@ -12,14 +11,12 @@ export function InputNotices({ record, choice }: { record: DocumentRecord; choic
   return (
     <>
       {record.isEncrypted && choice && (
-        <Card style={{ paddingVertical: 4 }}>
-          <SwitchRow
-            label={t('input.keepProtection')}
-            hint={t(record.needsPassword ? 'input.keepsPassword' : 'input.keepsRestrictions', { name: record.name })}
-            value={choice.keepsProtection}
-            onChange={choice.setKeepsProtection}
-          />
-        </Card>
+        <SwitchCard
+          label={t('input.keepProtection')}
+          hint={t(record.needsPassword ? 'input.keepsPassword' : 'input.keepsRestrictions', { name: record.name })}
+          value={choice.keepsProtection}
+          onChange={choice.setKeepsProtection}
+        />
       )}
       {record.isSigned && <Notice tone="caution" text={t('input.signed', { name: record.name })} />}
     </>

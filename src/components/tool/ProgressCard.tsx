@@ -1,26 +1,25 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS } from '@/constants/theme';
 import { formatPercent } from '@/services/formats';
 import { useRuntime } from '@/services/runtime-context';
 import { Button } from '../Button';
 import { Label } from '../Label';
 import { layout } from '../layout';
 import { usePalette } from '../palette';
+import { ProgressBar } from '../ProgressBar';
 import { Card } from '../Surfaces';
 
 const FINISHING = { step: 'saving', progress: 1 } as const;
 
 export function ProgressCard({ jobId, onCancel }: { jobId: string; onCancel(): void }): ReactNode {
   const { t } = useTranslation();
-  const { brand, line } = usePalette();
+  const { brand } = usePalette();
   const { step, progress } = useStore(useRuntime().jobs.active, (jobs) => jobs[jobId]) ?? FINISHING;
   // The engine stops when the screen locks.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const percent = Math.round(progress * 100);
   return (
     <Card>
       <View style={layout.row}>
@@ -32,20 +31,8 @@ export function ProgressCard({ jobId, onCancel }: { jobId: string; onCancel(): v
           {formatPercent(progress)}
         </Label>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t(`job.${step}`)}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: line }]}
-      >
-        <View style={[styles.bar, { backgroundColor: brand, width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={t(`job.${step}`)} progress={progress} />
       <Button look="raised" label={t('cancel')} onPress={onCancel} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: RADIUS.round } });

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { DocumentRecord } from '@/domain/document';
 import type { ToolId } from '@/domain/routes';
 import type { JobControl } from '@/services/jobs/use-job';
 import { Button } from '../Button';
-import { BackHeader } from '../Headers';
 import { layout } from '../layout';
 import { LeaveGuard } from '../overlay/LeaveGuard';
-import { Screen } from '../Screen';
 import { AccessNotice } from './AccessNotice';
-import { FailureCard, SavedDocuments } from './Outcomes';
-import { ProgressCard } from './ProgressCard';
+import { JobView, showsJob } from './JobView';
+import { SavedDocuments } from './Outcomes';
+import { ToolFrame } from './ToolFrame';
 
 interface ToolAction {
   /** The tool's verb. */
@@ -48,9 +46,8 @@ function renderSaved(documents: unknown): ReactNode {
 export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
   const { tool, caption, headerActions, job, action, hasChanges = false, fillsScreen, children } = props;
   const renderResult: ResultView<Result> = props.renderResult ?? renderSaved;
-  const { t } = useTranslation('tools');
   const { state } = job;
-  const showsOptions = state.phase === 'idle' || state.phase === 'cancelled';
+  const showsOptions = !showsJob(state);
 
   function act(): void {
     Keyboard.dismiss();
@@ -58,8 +55,7 @@ export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
   }
 
   return (
-    <Screen>
-      <BackHeader title={t(`${tool}.name`)} caption={caption} actions={showsOptions && headerActions} />
+    <ToolFrame tool={tool} caption={caption} actions={showsOptions && headerActions}>
       <View style={showsOptions ? layout.fill : styles.hidden}>
         {fillsScreen ? (
           <View style={layout.fill}>{children}</View>
@@ -73,15 +69,9 @@ export function ToolScreen<Result>(props: ToolScreenProps<Result>): ReactNode {
           <Button {...action} onPress={act} />
         </View>
       </View>
-      {!showsOptions && (
-        <ScrollView contentContainerStyle={layout.page}>
-          {state.phase === 'running' && <ProgressCard jobId={state.id} onCancel={job.cancel} />}
-          {state.phase === 'failed' && <FailureCard failure={state.failure} onRetry={act} onBack={job.reset} />}
-          {state.phase === 'done' && renderResult(state.result)}
-        </ScrollView>
-      )}
+      {!showsOptions && <JobView job={job} onRetry={act} renderResult={renderResult} />}
       <LeaveGuard hasChanges={hasChanges && state.phase !== 'done'} />
-    </Screen>
+    </ToolFrame>
   );
 }
 

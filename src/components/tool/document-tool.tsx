@@ -10,9 +10,8 @@ import { Button } from '../Button';
 import { DocumentPicker } from '../document/DocumentPicker';
 import { OpeningView } from '../document/OpeningView';
 import { EmptyState } from '../EmptyState';
-import { BackHeader } from '../Headers';
-import { Screen } from '../Screen';
 import { AccessNotice } from './AccessNotice';
+import { ToolFrame } from './ToolFrame';
 
 export interface DocumentToolProps {
   document: OpenDocument;
@@ -25,33 +24,15 @@ interface GateProps {
   Tool: ComponentType<DocumentToolProps>;
 }
 
-function Waiting({
-  tool,
-  caption,
-  children,
-}: {
-  tool: DocumentToolId;
-  caption?: string;
-  children: ReactNode;
-}): ReactNode {
-  const { t } = useTranslation('tools');
-  return (
-    <Screen>
-      <BackHeader title={t(`${tool}.name`)} caption={caption} />
-      {children}
-    </Screen>
-  );
-}
-
 function OpenGate({ tool, Tool, record }: GateProps & { record: DocumentRecord }): ReactNode {
   const opening = useOpenDocument(record);
   const [wasLocked, setWasLocked] = useState(false);
   if (opening.phase === 'locked' && !wasLocked) setWasLocked(true);
   if (opening.phase === 'open') return <Tool document={opening.document} wasUnlockedHere={wasLocked} />;
   return (
-    <Waiting tool={tool} caption={record.name}>
+    <ToolFrame tool={tool} caption={record.name}>
       <OpeningView opening={opening} />
-    </Waiting>
+    </ToolFrame>
   );
 }
 
@@ -61,13 +42,13 @@ function PickGate({ tool, Tool }: GateProps): ReactNode {
   const [isPicking, setIsPicking] = useState(true);
   if (record) return <OpenGate tool={tool} Tool={Tool} record={record} />;
   return (
-    <Waiting tool={tool}>
+    <ToolFrame tool={tool}>
       <EmptyState icon={TOOLS[tool].icon} title={t('pick.first')} message={t(`tools:${tool}.caption`)}>
         <Button label={t('pick.one')} onPress={() => setIsPicking(true)} />
         <AccessNotice tool={tool} />
       </EmptyState>
       {isPicking && <DocumentPicker onPick={([picked]) => setRecord(picked)} onClose={() => setIsPicking(false)} />}
-    </Waiting>
+    </ToolFrame>
   );
 }
 
@@ -78,11 +59,11 @@ function FindGate({ tool, Tool, documentId }: GateProps & { documentId: string }
   if (!record && data) setRecord(data);
   if (record) return <OpenGate tool={tool} Tool={Tool} record={record} />;
   return (
-    <Waiting tool={tool}>
+    <ToolFrame tool={tool}>
       <OpeningView
         opening={isPending ? { phase: 'loading' } : { phase: 'failed', failure: { code: 'fileMissing', details: {} } }}
       />
-    </Waiting>
+    </ToolFrame>
   );
 }
 

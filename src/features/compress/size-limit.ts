@@ -1,7 +1,7 @@
 import { MEGABYTE } from '@/domain/limits';
 
 export const UNITS = ['kilobytes', 'megabytes'] as const;
-export type Unit = (typeof UNITS)[number];
+type Unit = (typeof UNITS)[number];
 
 const BYTES_IN: Record<Unit, number> = { kilobytes: 1000, megabytes: MEGABYTE };
 

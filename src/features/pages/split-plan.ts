@@ -5,7 +5,7 @@ export const SPLIT_MODES = ['extract', 'ranges', 'every'] as const;
 
 export type SplitMode = (typeof SPLIT_MODES)[number];
 
-export interface SplitPlan {
+interface SplitPlan {
   /** The pages of each file. None while there is a problem. */
   files: PageRange[][];
   rangeProblem?: RangeProblem;

@@ -5,7 +5,7 @@ interface SupportForm {
   build: string;
 }
 
-export interface SupportMessage {
+interface SupportMessage {
   subject: string;
   body: string;
 }

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { showFailure } from '@/components/overlay/Toast';
@@ -14,31 +14,25 @@ import type { ImageList } from '../hooks/use-image-list';
 export function AddImages({ list }: { list: ImageList }): ReactNode {
   const { t } = useTranslation('convert');
   const isEmpty = list.images.length === 0;
+  const Pickers = isEmpty ? Fragment : ButtonRow;
   const addFrom = (picking: Promise<PickedFile[]>): Promise<void> => picking.then(list.add).catch(showFailure);
   return (
     <View style={layout.stack}>
-      <View style={isEmpty ? layout.stack : styles.pair}>
+      <Pickers>
         <Button
           look={isEmpty ? 'solid' : 'raised'}
           icon="image"
           label={t('images.addPhotos')}
           onPress={() => addFrom(pickPhotos({ multiple: true }))}
-          style={styles.button}
         />
         <Button
           look="raised"
           icon="folder"
           label={t('images.addFiles')}
           onPress={() => addFrom(pickFiles(MIME_TYPES.image, { multiple: true }))}
-          style={styles.button}
         />
-      </View>
+      </Pickers>
       {list.refusals.length > 0 && <Notice tone="danger" text={list.refusals.map(describeFailure).join('\n')} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-});

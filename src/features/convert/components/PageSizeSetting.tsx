@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Setting } from '@/components/Setting';
 import type { PageSizeName } from '@/domain/geometry';
-import { Setting } from './Setting';
 
 interface PageSizeSettingProps<Name> {
   sizes: readonly Name[];

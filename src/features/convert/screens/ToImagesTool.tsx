@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { PageRangeField } from '@/components/PageRangeField';
+import { Setting } from '@/components/Setting';
 import { Card } from '@/components/Surfaces';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
 import { ToolScreen } from '@/components/tool/ToolScreen';
@@ -9,7 +10,6 @@ import { pagesIn, parseOptionalRanges } from '@/domain/page-ranges';
 import { useJob } from '@/services/jobs/use-job';
 import { useRuntime } from '@/services/runtime-context';
 import { ReadyImages } from '../components/ReadyImages';
-import { Setting } from '../components/Setting';
 import { FORMATS, makePageImages, pageLimitAt, RESOLUTIONS, type PageImages } from '../page-images';
 
 export function ToImagesTool({ document }: DocumentToolProps): ReactNode {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import type { DocumentRecord } from '@/domain/document';
 import { usePreferences } from '@/services/preferences';
 import type { Importer } from '../hooks/use-import';
@@ -22,14 +22,8 @@ interface LibraryProps {
 }
 
 function NothingShown({ shown, filter }: { shown: ShownFiles; filter?: 'search' | 'star' }): ReactElement {
-  const { t } = useTranslation(['files', 'common', 'errors']);
-  if (shown.hasFailed) {
-    return (
-      <EmptyState icon="alert-circle" title={t('common:cannotStart')} message={t('errors:storageFailed')}>
-        <Button label={t('common:retry')} onPress={shown.reload} />
-      </EmptyState>
-    );
-  }
+  const { t } = useTranslation(['files', 'common']);
+  if (shown.hasFailed) return <FailureState title={t('common:cannotStart')} onRetry={shown.reload} />;
   if (!shown.hits || !filter) return <SkeletonRows />;
   return <EmptyState icon={filter} title={t(`nothing.${filter}.title`)} message={t(`nothing.${filter}.message`)} />;
 }

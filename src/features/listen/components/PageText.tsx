@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
 import { OpeningView } from '@/components/document/OpeningView';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
-import { describeFailure } from '@/services/formats';
 import type { Player } from '@/services/listen/player';
 import type { Place } from '@/services/listen/script';
 import { SentenceList } from './SentenceList';
@@ -23,11 +22,7 @@ function NoSentences({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation(['listen', 'common']);
   const { page, content, failure } = useStore(player.state);
   if (failure) {
-    return (
-      <EmptyState icon="alert-circle" title={t('pageFailed')} message={describeFailure(failure)}>
-        <Button label={t('common:retry')} onPress={() => player.goTo(player.resumePlace)} />
-      </EmptyState>
-    );
+    return <FailureState title={t('pageFailed')} failure={failure} onRetry={() => player.goTo(player.resumePlace)} />;
   }
   if (!content) return <OpeningView opening={{ phase: 'loading' }} />;
   if (!content.hasText) {

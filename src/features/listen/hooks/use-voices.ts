@@ -8,7 +8,7 @@ import { prefer, usePreferences } from '@/services/preferences';
 import { useRuntime } from '@/services/runtime-context';
 import { withinTime } from '@/services/within-time';
 
-export interface NamedLanguage {
+interface NamedLanguage {
   value: string;
   label: string;
 }

@@ -1,17 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OpeningView } from '@/components/document/OpeningView';
-import { BackHeader } from '@/components/Headers';
-import { Screen } from '@/components/Screen';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
+import { ToolFrame } from '@/components/tool/ToolFrame';
 import { toFailure } from '@/domain/errors';
 import { findStart } from '@/services/listen/start';
 import { useRuntime } from '@/services/runtime-context';
 import { Reader } from '../components/Reader';
 
 export function ListenTool({ document }: DocumentToolProps): ReactNode {
-  const { t } = useTranslation('tools');
   const runtime = useRuntime();
   const { sessionId, record } = document;
   const { data: start, error } = useQuery({
@@ -21,13 +18,12 @@ export function ListenTool({ document }: DocumentToolProps): ReactNode {
   });
 
   return (
-    <Screen>
-      <BackHeader title={t('listen.name')} caption={record.name} />
+    <ToolFrame tool="listen" caption={record.name}>
       {start ? (
         <Reader key={sessionId} document={document} start={start} />
       ) : (
         <OpeningView opening={error ? { phase: 'failed', failure: toFailure(error) } : { phase: 'loading' }} />
       )}
-    </Screen>
+    </ToolFrame>
   );
 }

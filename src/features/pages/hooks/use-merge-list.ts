@@ -6,7 +6,7 @@ import { withMove } from '@/domain/move';
 import { useRuntime } from '@/services/runtime-context';
 
 /** One document may be listed twice, so an entry has a key of its own. */
-export interface MergeEntry {
+interface MergeEntry {
   key: string;
   document: DocumentRecord;
 }

@@ -6,13 +6,12 @@ import { Button } from '@/components/Button';
 import { DocumentPicker } from '@/components/document/DocumentPicker';
 import { OpeningView } from '@/components/document/OpeningView';
 import { EmptyState } from '@/components/EmptyState';
-import { BackHeader } from '@/components/Headers';
 import { Label } from '@/components/Label';
 import { NameField } from '@/components/NameField';
 import { usePalette } from '@/components/palette';
-import { Screen } from '@/components/Screen';
 import { SortableGrid } from '@/components/sortable/SortableGrid';
 import { Card } from '@/components/Surfaces';
+import { ToolFrame } from '@/components/tool/ToolFrame';
 import { ToolScreen } from '@/components/tool/ToolScreen';
 import { TOOLS } from '@/constants/tools';
 import { findMergeProblem } from '@/domain/merge';
@@ -81,7 +80,7 @@ function MergeTool({ list, onAdd }: { list: MergeList; onAdd(): void }): ReactNo
 }
 
 export function MergeScreen({ route }: ScreenProps<'merge'>): ReactNode {
-  const { t } = useTranslation(['pages', 'common', 'tools']);
+  const { t } = useTranslation(['pages', 'common']);
   const list = useMergeList(route.params?.documentIds);
   const [isPicking, setIsPicking] = useState(!list.isLoading);
 
@@ -95,8 +94,7 @@ export function MergeScreen({ route }: ScreenProps<'merge'>): ReactNode {
       {list.entries.length > 0 ? (
         <MergeTool list={list} onAdd={() => setIsPicking(true)} />
       ) : (
-        <Screen>
-          <BackHeader title={t('tools:merge.name')} />
+        <ToolFrame tool="merge">
           {list.isLoading ? (
             <OpeningView opening={{ phase: 'loading' }} />
           ) : (
@@ -104,7 +102,7 @@ export function MergeScreen({ route }: ScreenProps<'merge'>): ReactNode {
               <Button label={t('common:pick.several')} onPress={() => setIsPicking(true)} />
             </EmptyState>
           )}
-        </Screen>
+        </ToolFrame>
       )}
       {isPicking && <DocumentPicker multiple onPick={add} onClose={() => setIsPicking(false)} />}
     </>

@@ -2,12 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OpeningView } from '@/components/document/OpeningView';
 import { TextField } from '@/components/Fields';
-import { BackHeader } from '@/components/Headers';
 import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
 import { Card } from '@/components/Surfaces';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
 import { InputNotices } from '@/components/tool/InputNotices';
+import { ToolFrame } from '@/components/tool/ToolFrame';
 import { ToolScreen } from '@/components/tool/ToolScreen';
 import { splitKeywords } from '@/domain/document';
 import type { Metadata } from '@/engine/pages/metadata';
@@ -59,13 +58,11 @@ function MetadataForm({ document, stored }: { document: OpenDocument; stored: Me
 }
 
 export function MetadataTool({ document }: DocumentToolProps): ReactNode {
-  const { t } = useTranslation('tools');
   const reading = useStoredMetadata(document);
   if (reading.phase === 'read') return <MetadataForm document={document} stored={reading.metadata} />;
   return (
-    <Screen>
-      <BackHeader title={t('metadata.name')} caption={document.record.name} />
+    <ToolFrame tool="metadata" caption={document.record.name}>
       <OpeningView opening={reading} />
-    </Screen>
+    </ToolFrame>
   );
 }

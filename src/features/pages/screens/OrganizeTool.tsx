@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { HeaderButton } from '@/components/Headers';
+import { UndoButton } from '@/components/Headers';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
 import { Sheet, SheetRow } from '@/components/overlay/Sheet';
@@ -43,15 +43,7 @@ export function OrganizeTool({ document }: DocumentToolProps): ReactNode {
       job={control}
       hasChanges={hasChanges}
       fillsScreen
-      headerActions={
-        <HeaderButton
-          icon="corner-up-left"
-          isIconOnly
-          label={t('common:undo')}
-          disabled={!editor.canUndo}
-          onPress={editor.undo}
-        />
-      }
+      headerActions={<UndoButton disabled={!editor.canUndo} onPress={editor.undo} />}
       action={{
         label: t('common:save'),
         disabled: !hasChanges,

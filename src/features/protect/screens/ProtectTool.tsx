@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PasswordField } from '@/components/Fields';
 import { Label } from '@/components/Label';
 import { Notice } from '@/components/Notice';
-import { SwitchRow } from '@/components/Rows';
+import { SwitchCard, SwitchRow } from '@/components/Rows';
 import { Card } from '@/components/Surfaces';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
 import { InputNotices } from '@/components/tool/InputNotices';
@@ -80,14 +80,12 @@ export function ProtectTool({ document }: DocumentToolProps): ReactNode {
         </Label>
       </Card>
       {!record.isSigned && (
-        <Card style={{ paddingVertical: 4 }}>
-          <SwitchRow
-            label={t(record.needsPassword ? 'keepOld' : 'keepPlain')}
-            hint={t(keepsOriginal ? 'originalStays' : 'originalGoes')}
-            value={keepsOriginal}
-            onChange={setKeepsOriginal}
-          />
-        </Card>
+        <SwitchCard
+          label={t(record.needsPassword ? 'keepOld' : 'keepPlain')}
+          hint={t(keepsOriginal ? 'originalStays' : 'originalGoes')}
+          value={keepsOriginal}
+          onChange={setKeepsOriginal}
+        />
       )}
       <InputNotices record={record} />
     </ToolScreen>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Occurrences } from '@/engine/redact/find-marks';
 import type { Match } from '@/engine/text/search';
 
-export interface MarkedPhrase extends Occurrences {
+interface MarkedPhrase extends Occurrences {
   phrase: string;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Segments } from '@/components/Choices';
-import { HeaderButton } from '@/components/Headers';
+import { UndoButton } from '@/components/Headers';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
 import { Sheet } from '@/components/overlay/Sheet';
@@ -51,15 +51,7 @@ export function RedactTool({ document }: DocumentToolProps): ReactNode {
       caption={record.name}
       job={control}
       hasChanges={!marks.isEmpty}
-      headerActions={
-        <HeaderButton
-          isIconOnly
-          icon="corner-up-left"
-          label={t('common:undo')}
-          disabled={marks.isEmpty}
-          onPress={marks.undo}
-        />
-      }
+      headerActions={<UndoButton disabled={marks.isEmpty} onPress={marks.undo} />}
       action={{ label: t('action'), disabled: marks.isEmpty, onPress: () => setIsConfirming(true) }}
       fillsScreen
     >

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Action, ActionRow } from '@/components/Action';
 import { Dialog } from '@/components/overlay/Dialog';
 import { toQuarterTurn } from '@/domain/geometry';
 import type { ScanPage } from '@/domain/scan';
 import { useScan, useScanEdits } from '../hooks/use-scan';
 import type { GoTo } from '../steps';
-import { Action, ActionRow } from './Action';
 
 export function PageActions({ page, goTo }: { page: ScanPage; goTo: GoTo }): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);

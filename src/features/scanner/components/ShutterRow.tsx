@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Action } from '@/components/Action';
 import { layout } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { FIXED, RADIUS } from '@/constants/theme';
 import type { PhotoSources } from '../hooks/use-photo-sources';
-import { Action } from './Action';
 
 interface ShutterRowProps {
   sources: PhotoSources;
@@ -18,13 +18,25 @@ export function ShutterRow({ sources, isReady, isCapturing, onShutter }: Shutter
   const { t } = useTranslation('scanner');
   return (
     <View style={[layout.row, styles.row]}>
-      <Action icon="image" label={t('camera.photos')} disabled={isCapturing} onPress={sources.openLibrary} />
+      <Action
+        icon="image"
+        label={t('camera.photos')}
+        disabled={isCapturing}
+        onPress={sources.openLibrary}
+        style={layout.fill}
+      />
       <Tappable label={t('camera.shutter')} disabled={!isReady || isCapturing} onPress={onShutter} style={styles.ring}>
         <View style={[layout.fill, layout.centered, styles.disc]}>
           {isCapturing && <ActivityIndicator color={FIXED.onPaper} aria-hidden />}
         </View>
       </Tappable>
-      <Action icon="aperture" label={t('camera.system')} disabled={isCapturing} onPress={sources.openSystemCamera} />
+      <Action
+        icon="aperture"
+        label={t('camera.system')}
+        disabled={isCapturing}
+        onPress={sources.openSystemCamera}
+        style={layout.fill}
+      />
     </View>
   );
 }

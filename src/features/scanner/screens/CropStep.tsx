@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Action, ActionRow } from '@/components/Action';
+import { Button, ButtonRow } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Measured } from '@/components/page/Measured';
 import type { Quad } from '@/domain/geometry';
 import { FULL_FRAME, type ScanPage } from '@/domain/scan';
 import { useRuntime } from '@/services/runtime-context';
 import { smallPhotoPath } from '@/services/scans/scan-folder';
-import { Action, ActionRow } from '../components/Action';
 import { CropEditor } from '../components/CropEditor';
 import { ScanBar } from '../components/ScanBar';
 import { useScan, useScanEdits } from '../hooks/use-scan';
@@ -61,9 +61,11 @@ export function CropStep({ page, onDone }: { page: ScanPage; onDone(): void }): 
           </>
         )}
       </ActionRow>
-      <View style={[layout.footer, layout.row]}>
-        <Button look="raised" label={t('common:cancel')} onPress={onDone} style={layout.fill} />
-        <Button label={t('common:done')} onPress={apply} style={layout.fill} />
+      <View style={layout.footer}>
+        <ButtonRow>
+          <Button look="raised" label={t('common:cancel')} onPress={onDone} />
+          <Button label={t('common:done')} onPress={apply} />
+        </ButtonRow>
       </View>
     </>
   );

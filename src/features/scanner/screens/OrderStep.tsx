@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Action, ActionRow } from '@/components/Action';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
 import { SortableGrid } from '@/components/sortable/SortableGrid';
 import { withMove } from '@/domain/move';
 import type { ScanPage } from '@/domain/scan';
-import { Action, ActionRow } from '../components/Action';
 import { PageThumbnail } from '../components/PageThumbnail';
 import { ScanBar } from '../components/ScanBar';
 import { useScan, useScanEdits } from '../hooks/use-scan';

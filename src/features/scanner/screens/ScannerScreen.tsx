@@ -7,6 +7,9 @@ import { NameDialog } from '@/components/overlay/NameDialog';
 import { showFailure } from '@/components/overlay/Toast';
 import { PaletteContext } from '@/components/palette';
 import { Screen } from '@/components/Screen';
+import { JobView, showsJob } from '@/components/tool/JobView';
+import { SavedDocuments } from '@/components/tool/Outcomes';
+import { ToolFrame } from '@/components/tool/ToolFrame';
 import { PALETTES } from '@/constants/theme';
 import type { DocumentRecord } from '@/domain/document';
 import { ignore } from '@/domain/ignore';
@@ -19,7 +22,6 @@ import { ClosePrompt, ResumePrompt } from '../components/ScanPrompts';
 import { useCameraAccess } from '../hooks/use-camera-access';
 import { TOOL_OF_MODE, useFinish, useScan } from '../hooks/use-scan';
 import type { GoTo, Step } from '../steps';
-import { SaveStep } from './SaveStep';
 import { ScanSteps } from './ScanSteps';
 
 type Prompt = 'resume' | 'close' | 'name';
@@ -72,8 +74,13 @@ export function ScannerScreen({ route, navigation }: ScreenProps<'scan'> | Scree
     void job.start((started) => saveScan(started, scanner, chosen, finish));
   }
 
-  if (job.state.phase !== 'idle' && job.state.phase !== 'cancelled')
-    return <SaveStep job={job} onRetry={() => save(name)} />;
+  if (showsJob(job.state)) {
+    return (
+      <ToolFrame tool={TOOL_OF_MODE[mode]}>
+        <JobView job={job} onRetry={() => save(name)} renderResult={(saved) => <SavedDocuments documents={saved} />} />
+      </ToolFrame>
+    );
+  }
   return (
     <PaletteContext value={PALETTES.dark}>
       {isFocused && <StatusBar style="light" />}

@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Label } from '@/components/Label';
-import { layout } from '@/components/layout';
-import { Tappable } from '@/components/Tappable';
+import { Action, ActionRow } from '@/components/Action';
 import type { IconName } from '@/constants/icons';
-import { TAB_GUTTER } from '@/constants/theme';
 
 const ICONS = { signature: 'pen-tool', text: 'type', date: 'calendar', tick: 'check', fields: 'list' } satisfies Record<
   string,
@@ -20,26 +15,16 @@ export function AddBar(actions: Partial<Record<AddKind, () => void>>): ReactNode
   const { t } = useTranslation('sign');
   const kinds = (Object.keys(ICONS) as AddKind[]).filter((kind) => actions[kind]);
   return (
-    <View style={styles.bar}>
+    <ActionRow>
       {kinds.map((kind) => (
-        <Tappable
+        <Action
           key={kind}
-          kind="tab"
+          icon={ICONS[kind]}
           label={t(`add.${kind}`)}
+          text={t(`kinds.${kind}`)}
           onPress={actions[kind]}
-          style={[layout.centered, styles.button]}
-        >
-          <Icon name={ICONS[kind]} color="brand" />
-          <Label type="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {t(`kinds.${kind}`)}
-          </Label>
-        </Tappable>
+        />
       ))}
-    </View>
+    </ActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: TAB_GUTTER },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: 52, minHeight: 54, gap: 2 },
-});

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/Fields';
 import { Dialog } from '@/components/overlay/Dialog';
+import { DiscardDialog } from '@/components/overlay/LeaveGuard';
 import { hasCode, toFailure } from '@/domain/errors';
 import type { Outline } from '@/domain/lettering';
 import { describeFailure } from '@/services/formats';
@@ -69,14 +70,7 @@ export function TextDialog({
           style={isMultiline && { minHeight: 88, maxHeight: 160 }}
         />
       </Dialog>
-      {phase === 'leaving' && (
-        <Dialog
-          title={t('leave.title')}
-          cancelLabel={t('leave.stay')}
-          onCancel={() => setPhase('typing')}
-          confirm={{ label: t('discard'), look: 'danger', onPress: onClose }}
-        />
-      )}
+      {phase === 'leaving' && <DiscardDialog onStay={() => setPhase('typing')} onDiscard={onClose} />}
     </>
   );
 }

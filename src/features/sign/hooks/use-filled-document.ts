@@ -5,7 +5,7 @@ import { useRuntime } from '@/services/runtime-context';
 import { openFilledPreview, type FilledPreview } from '../filled-preview';
 import type { FormFilling } from './use-form';
 
-export interface FilledDocument {
+interface FilledDocument {
   /** For drawing pages. */
   shown: OpenDocument;
   /** The last change does not show yet. */

@@ -5,7 +5,7 @@ import type { Outline } from '@/domain/lettering';
 import { rectOnPage, type Placement } from '@/domain/placement';
 import type { ShownSignature } from '@/services/signatures/queries';
 
-export interface TextContent {
+interface TextContent {
   text: string;
   outline: Outline;
 }

@@ -5,8 +5,7 @@ import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Sheet } from '@/components/overlay/Sheet';
 import { PageStrip } from '@/components/page/PageStrip';
-import { SwitchRow } from '@/components/Rows';
-import { Card } from '@/components/Surfaces';
+import { SwitchCard } from '@/components/Rows';
 import type { DocumentToolProps } from '@/components/tool/document-tool';
 import { InputNotices } from '@/components/tool/InputNotices';
 import { ToolScreen } from '@/components/tool/ToolScreen';
@@ -72,14 +71,12 @@ export function SignTool({ document }: DocumentToolProps): ReactNode {
         <Sheet title={t('action')} onClose={() => setIsConfirming(false)}>
           <View style={layout.stack}>
             {form.hasForm && (
-              <Card style={{ paddingVertical: 4 }}>
-                <SwitchRow
-                  label={t('form.flatten')}
-                  hint={t(flattens ? 'form.flattened' : 'form.editable')}
-                  value={flattens}
-                  onChange={setFlattens}
-                />
-              </Card>
+              <SwitchCard
+                label={t('form.flatten')}
+                hint={t(flattens ? 'form.flattened' : 'form.editable')}
+                value={flattens}
+                onChange={setFlattens}
+              />
             )}
             <InputNotices record={record} choice={control} />
             <Button label={t('common:save')} onPress={save} />

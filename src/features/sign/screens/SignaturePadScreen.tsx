@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Segments } from '@/components/Choices';
 import { BackHeader } from '@/components/Headers';
 import { Label } from '@/components/Label';
@@ -106,24 +106,10 @@ export function SignaturePadScreen(): ReactNode {
             onPng={store}
           />
         </View>
-        <View style={[layout.row, styles.wraps]}>
-          <Button
-            look="raised"
-            icon="corner-up-left"
-            label={t('common:undo')}
-            disabled={isBlank}
-            onPress={undo}
-            style={styles.grows}
-          />
-          <Button
-            look="raised"
-            icon="x"
-            label={t('pad.clear')}
-            disabled={isBlank}
-            onPress={clear}
-            style={styles.grows}
-          />
-        </View>
+        <ButtonRow>
+          <Button look="raised" icon="corner-up-left" label={t('common:undo')} disabled={isBlank} onPress={undo} />
+          <Button look="raised" icon="x" label={t('pad.clear')} disabled={isBlank} onPress={clear} />
+        </ButtonRow>
       </View>
       <View style={layout.footer}>
         <Button label={t('pad.save')} disabled={isBlank} isBusy={isSaving} onPress={save} />

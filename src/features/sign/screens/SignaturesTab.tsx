@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { HeaderButton, HeaderCard } from '@/components/Headers';
 import { layout } from '@/components/layout';
 import { toFailure } from '@/domain/errors';
-import { describeFailure } from '@/services/formats';
 import { useRoutes } from '@/services/navigation';
 import { useSignatures } from '@/services/signatures/queries';
 import { SignatureCard } from '../components/SignatureCard';
@@ -23,11 +23,7 @@ export function SignaturesTab(): ReactNode {
         title={t('common:tabs.signatures')}
         actions={<HeaderButton icon="plus" label={t('list.new')} onPress={draw} />}
       />
-      {error && (
-        <EmptyState icon="alert-triangle" title={t('list.failed')} message={describeFailure(toFailure(error))}>
-          <Button label={t('common:retry')} onPress={() => refetch()} />
-        </EmptyState>
-      )}
+      {error && <FailureState title={t('list.failed')} failure={toFailure(error)} onRetry={refetch} />}
       {isSuccess && signatures.length === 0 && (
         <EmptyState icon="pen-tool" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
           <Button icon="edit-3" label={t('list.draw')} onPress={draw} />

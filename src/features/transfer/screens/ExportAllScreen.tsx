@@ -6,8 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { BackHeader } from '@/components/Headers';
 import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
-import { FailureCard } from '@/components/tool/Outcomes';
-import { ProgressCard } from '@/components/tool/ProgressCard';
+import { JobView, showsJob } from '@/components/tool/JobView';
 import { exportAll, type Export } from '@/services/archive/export-all';
 import { useJob } from '@/services/jobs/use-job';
 import { useLibraryTotals } from '@/services/library/queries';
@@ -19,30 +18,26 @@ import { ExportSummary } from '../components/ExportSummary';
 function ExportSteps(): ReactNode {
   const { t } = useTranslation('transfer');
   const runtime = useRuntime();
-  const { state, start, cancel, reset } = useJob<Export>();
+  const control = useJob<Export>();
   const documents = useLibraryTotals().data;
   const signatures = useSignatures().data;
-  const showsOptions = state.phase === 'idle' || state.phase === 'cancelled';
-  const create = (): void => void start((job) => exportAll(runtime, job));
+  const create = (): void => void control.start((job) => exportAll(runtime, job));
 
+  if (showsJob(control.state)) {
+    return <JobView job={control} onRetry={create} renderResult={(result) => <ExportResult {...result} />} />;
+  }
   if (documents?.count === 0 && signatures?.length === 0) {
     return <EmptyState icon="archive" title={t('empty.title')} message={t('empty.message')} />;
   }
   return (
     <>
       <ScrollView contentContainerStyle={layout.page}>
-        {showsOptions && documents && signatures && (
-          <ExportSummary documents={documents} signatureCount={signatures.length} />
-        )}
-        {state.phase === 'running' && <ProgressCard jobId={state.id} onCancel={cancel} />}
-        {state.phase === 'failed' && <FailureCard failure={state.failure} onRetry={create} onBack={reset} />}
-        {state.phase === 'done' && <ExportResult {...state.result} />}
+        {documents && signatures && <ExportSummary documents={documents} signatureCount={signatures.length} />}
       </ScrollView>
-      {showsOptions && (
-        <View style={layout.footer}>
-          <Button label={t('action')} onPress={create} />
-        </View>
-      )}
+
+      <View style={layout.footer}>
+        <Button label={t('action')} onPress={create} />
+      </View>
     </>
   );
 }

@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FailureState } from '@/components/FailureState';
 import { BackHeader } from '@/components/Headers';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
@@ -67,9 +68,11 @@ function TrashedList({ documents, listedAt }: { documents: DocumentRecord[]; lis
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
-      <View style={[layout.footer, styles.actions]}>
-        <Button look="raised" label={t('restoreAll')} onPress={() => restore(documents)} style={styles.action} />
-        <Button look="danger" label={t('eraseAll')} onPress={() => setDoomed(documents)} style={styles.action} />
+      <View style={layout.footer}>
+        <ButtonRow>
+          <Button look="raised" label={t('restoreAll')} onPress={() => restore(documents)} />
+          <Button look="danger" label={t('eraseAll')} onPress={() => setDoomed(documents)} />
+        </ButtonRow>
       </View>
       {doomed && <EraseDialog documents={doomed} onClose={() => setDoomed(null)} />}
     </>
@@ -77,17 +80,13 @@ function TrashedList({ documents, listedAt }: { documents: DocumentRecord[]; lis
 }
 
 export function RecentlyDeletedScreen(): ReactNode {
-  const { t } = useTranslation(['trash', 'common', 'errors']);
+  const { t } = useTranslation(['trash', 'common']);
   const { data: documents, dataUpdatedAt, isLoadingError, refetch } = useTrashedDocuments();
   const count = documents?.length;
   return (
     <Screen>
       <BackHeader title={t('title')} caption={count ? t('common:documentCount', { count }) : undefined} />
-      {isLoadingError && (
-        <EmptyState icon="alert-circle" title={t('common:cannotStart')} message={t('errors:storageFailed')}>
-          <Button label={t('common:retry')} onPress={() => void refetch()} />
-        </EmptyState>
-      )}
+      {isLoadingError && <FailureState title={t('common:cannotStart')} onRetry={refetch} />}
       {count === 0 && (
         <EmptyState icon="trash-2" title={t('empty')} message={t('retention', { count: RETENTION_DAYS })} />
       )}
@@ -96,8 +95,4 @@ export function RecentlyDeletedScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { padding: GUTTER },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ list: { padding: GUTTER } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { ActivityIndicator, View } from 'react-native';
+import { Button, ButtonRow } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
@@ -23,27 +23,15 @@ export function LogoPicker({ logo, isReading, error, choose }: LogoChoice): Reac
         {isReading && <ActivityIndicator color={brand} aria-hidden />}
       </View>
       {error && <Notice tone="danger" text={describeFailure(toFailure(error))} />}
-      <View style={styles.buttons}>
-        <Button
-          look="raised"
-          icon="image"
-          label={t('logo.fromPhotos')}
-          onPress={() => choose(pickPhotos)}
-          style={styles.button}
-        />
+      <ButtonRow>
+        <Button look="raised" icon="image" label={t('logo.fromPhotos')} onPress={() => choose(pickPhotos)} />
         <Button
           look="raised"
           icon="folder"
           label={t('logo.fromFiles')}
           onPress={() => choose(() => pickFiles(MIME_TYPES.image))}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  button: { flexGrow: 1 },
-});

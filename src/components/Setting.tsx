@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Segments, type ChoicesProps } from '@/components/Choices';
-import { Label } from '@/components/Label';
+import { Segments, type ChoicesProps } from './Choices';
+import { Label } from './Label';
 
 /** Segments laid out like a field: under their label, and over the chosen one's hint. */
 export function Setting<Value>(group: ChoicesProps<Value>): ReactNode {
