@@ -1,8 +1,9 @@
 import { crc32 } from '@exodus/bytes/crc.js';
-import { inflateSync, strFromU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { NO_METADATA } from '@/domain/document';
 import { AppError, failingAs, hasCode } from '@/domain/errors';
 import { decodeImage, imageTypeOf } from '../images/codecs';
+import { inflateWithin } from '../inflate';
 import { includesAscii } from '../pdf/bytes';
 import { inspectPdf } from '../pdf/inspect';
 import type { SavedPdf } from '../types';
@@ -17,12 +18,21 @@ interface Packed {
 
 const HEADER_LENGTH = 30;
 
+/** An entry that holds more than it states is as damaged as any other. */
+function inflated(packed: Uint8Array, { sizeBytes }: ZipEntry): Uint8Array {
+  try {
+    return inflateWithin(sizeBytes, packed);
+  } catch {
+    throw new AppError('damagedArchive');
+  }
+}
+
 function unpack({ entry, bytes }: Packed): Promise<Uint8Array> {
   return failingAs('damagedArchive', () => {
     const { u16 } = numbersOf(bytes);
     const start = HEADER_LENGTH + u16(26) + u16(28);
     const packed = bytes.subarray(start, start + entry.packedBytes);
-    const content = entry.isDeflated ? inflateSync(packed, { out: new Uint8Array(entry.sizeBytes) }) : packed;
+    const content = entry.isDeflated ? inflated(packed, entry) : packed;
     if (crc32(content) !== entry.checksum) throw new AppError('damagedArchive');
     return content;
   });

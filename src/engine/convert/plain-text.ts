@@ -13,6 +13,8 @@ const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x9f]/g
 const TERMINAL_CODE = /\x1b\[[\d;:?]{0,40}[A-Za-z]/g;
 /** UTF-32, and UTF-16 with no mark, can decode without an error, leaving each letter's high byte beside it. */
 const SPLIT_CHARACTERS = /[\0-\x04][^\0-\x04][\0-\x04]/;
+/** Normalizing a run of accents takes its length squared. Unicode's stream-safe format allows a letter thirty. */
+const EXCESS_ACCENTS = /\p{M}{1,1000}(?=\p{M}{30})/gu;
 
 function decode(bytes: Uint8Array): Promise<string> {
   checkFileSize(bytes.length, LIMITS.textBytes);
@@ -28,7 +30,8 @@ function decode(bytes: Uint8Array): Promise<string> {
 /** The text with its accents composed, one kind of line end, and nothing invisible but spacing. */
 export async function readPlainText(source: TextSource): Promise<string> {
   const raw = typeof source === 'string' ? source : await decode(source);
-  const text = raw.replace(LINE_END, '\n').replace(TERMINAL_CODE, '').replace(INVISIBLE, '').normalize('NFC').trimEnd();
+  const visible = raw.replace(LINE_END, '\n').replace(TERMINAL_CODE, '').replace(INVISIBLE, '');
+  const text = visible.replace(EXCESS_ACCENTS, '').normalize('NFC').trimEnd();
   if (text === '') throw new AppError('emptyText');
   return text;
 }

@@ -1,7 +1,9 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { unzlibSync, zlibSync } from 'fflate';
+import { zlibSync } from 'fflate';
 import { PDFHexString, PDFName, type PDFContext, type PDFObject, type PDFRawStream } from 'pdf-lib';
 import type { Size } from '@/domain/geometry';
+import { MEGABYTE } from '@/domain/limits';
+import { inflateWithin, ZLIB_HEADER_BYTES } from '../inflate';
 import { joinBytes } from '../pdf/bytes';
 import type { Pixels } from '../types';
 import { decodeImage } from './codecs';
@@ -12,6 +14,8 @@ import { CHANNELS, isOpaque, predictedRows, type Channels } from './samples';
 
 /** The bits of a PNG's colour type. */
 const USES = { palette: 1, color: 2, alpha: 4 };
+
+const MAX_PROFILE_BYTES = 8 * MEGABYTE;
 
 interface DeflatedRows extends Size {
   data: Uint8Array;
@@ -52,7 +56,7 @@ function dataOf(chunks: PngChunk[], wanted: string): Uint8Array {
 function profileOf(chunks: PngChunk[]): Uint8Array | undefined {
   const named = dataOf(chunks, 'iCCP');
   try {
-    return unzlibSync(named.subarray(named.indexOf(0) + 2));
+    return inflateWithin(MAX_PROFILE_BYTES, named.subarray(named.indexOf(0) + 2 + ZLIB_HEADER_BYTES));
   } catch {
     return undefined;
   }

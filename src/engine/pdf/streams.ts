@@ -1,16 +1,19 @@
-import { Inflate, inflateSync } from 'fflate';
+import { inflateSync } from 'fflate';
 import { decodePDFRawStream, PDFName, PDFRawStream, type PDFDict, type PDFStream } from 'pdf-lib';
-import { AppError } from '@/domain/errors';
+import { AppError, hasCode } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
 import { once } from '@/domain/once';
-import { joinBytes } from './bytes';
+import { inflateWithin, ZLIB_HEADER_BYTES } from '../inflate';
 import { dictsAt, itemsAt, keyOf, numberAt, setEntries } from './objects';
 
-const ZLIB_HEADER_BYTES = 2;
+/** fflate runs on after its buffer is full, so that is tried only with this little. */
+const SMALL_BYTES = 64 * 1024;
 
 const scratch = once(() => new Uint8Array(1 << 20));
 
 /** Null unless the stream is sound and fits. Left to itself, fflate allocates 128 KB for each page. */
 function inflateSmall(bytes: Uint8Array): Uint8Array | null {
+  if (bytes.length > SMALL_BYTES) return null;
   try {
     const inflated = inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out: scratch() });
     return inflated.length < scratch().length ? inflated.slice() : null;
@@ -20,12 +23,10 @@ function inflateSmall(bytes: Uint8Array): Uint8Array | null {
 }
 
 function inflateUpTo(bytes: Uint8Array, end: number): Uint8Array | null {
-  const chunks: Uint8Array[] = [];
   try {
-    new Inflate((chunk) => chunks.push(chunk)).push(bytes.subarray(ZLIB_HEADER_BYTES, end));
-    return joinBytes(chunks);
+    return inflateWithin(LIMITS.pdfBytes, bytes.subarray(ZLIB_HEADER_BYTES, end));
   } catch (error) {
-    if (error instanceof RangeError) throw error;
+    if (error instanceof RangeError || hasCode(error, 'outOfMemory')) throw error;
     return null;
   }
 }
@@ -42,6 +43,14 @@ function inflateAsFarAsItGoes(bytes: Uint8Array): Uint8Array {
   return inflated;
 }
 
+function decodeFilters(stream: PDFRawStream): Uint8Array {
+  const decoder = decodePDFRawStream(stream);
+  for (let sizeBytes = 0; ; sizeBytes += SMALL_BYTES) {
+    if (decoder.getBytes(SMALL_BYTES).length < SMALL_BYTES) return decoder.decode();
+    if (sizeBytes > LIMITS.pdfBytes) throw new AppError('outOfMemory');
+  }
+}
+
 /** The bytes of a content or metadata stream. Not for images. */
 export function decodeStream(stream: PDFStream): Uint8Array {
   stream.updateDict();
@@ -54,7 +63,7 @@ export function decodeStream(stream: PDFStream): Uint8Array {
   if (filters.length === 1 && filters[0] === PDFName.FlateDecode) {
     return inflateSmall(contents) ?? inflateAsFarAsItGoes(contents);
   }
-  return decodePDFRawStream(PDFRawStream.of(stream.dict, contents)).decode();
+  return decodeFilters(PDFRawStream.of(stream.dict, contents));
 }
 
 /** Left in place, it would tell a reader not to decrypt a stream that we go on to encrypt. */

@@ -9,6 +9,8 @@ import { watchForTraps } from './traps';
 export type Pdfium = WrappedPdfiumModule;
 
 const MAX_RESTING_HEAP_BYTES = 128 * MEGABYTE;
+/** Twice what the largest allowed picture needs. A small file can ask for far more, and take the whole page down. */
+const MAX_HEAP_BYTES = 1000 * MEGABYTE;
 
 /** The instance that the next document opens in. */
 let current: { starting: Promise<Pdfium>; api?: Pdfium } | undefined;
@@ -18,12 +20,20 @@ function retire(api: Pdfium): void {
   if (current?.api === api) current = undefined;
 }
 
+function withHeapLimit({ env, ...others }: WebAssembly.Imports): WebAssembly.Imports {
+  function growHeap(sizeBytes: number): boolean {
+    if (sizeBytes >>> 0 > MAX_HEAP_BYTES) throw new RangeError('Out of memory');
+    return (env.emscripten_resize_heap as typeof growHeap)(sizeBytes);
+  }
+  return { ...others, env: { ...env, emscripten_resize_heap: growHeap } };
+}
+
 function instantiate(module: WebAssembly.Module): Promise<Pdfium> {
   return new Promise((resolve, reject) => {
     init({
       printErr: ignore,
       instantiateWasm(imports, receive) {
-        WebAssembly.instantiate(module, imports).then(receive, reject);
+        WebAssembly.instantiate(module, withHeapLimit(imports)).then(receive, reject);
         return {};
       },
     }).then(resolve, reject);
