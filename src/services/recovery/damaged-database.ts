@@ -2,7 +2,7 @@ import type { DocumentRecord } from '@/domain/document';
 import { ignore } from '@/domain/ignore';
 import type { FileStore } from '../contracts/file-store';
 import type { DatabaseFile, SqlConnection } from '../library/database';
-import { selectRecords } from '../library/records';
+import { keepSalvage, readSalvage } from './salvage';
 
 /** Left by a query that meets damage, for the next launch to act on. Checking every table at launch is too slow. */
 const DAMAGE_NOTE = 'data/database-damaged';
@@ -35,6 +35,15 @@ function notingDamage(connection: SqlConnection, files: FileStore): SqlConnectio
   };
 }
 
+async function openSound(file: DatabaseFile, files: FileStore): Promise<SqlConnection> {
+  const connection = await file.open();
+  if ((await files.size(DAMAGE_NOTE)) === null && (await isSound(connection))) return connection;
+  await keepSalvage(connection, files).finally(connection.close);
+  await file.erase();
+  await files.remove(DAMAGE_NOTE);
+  return file.open();
+}
+
 /** Opens as `file` does, but puts an empty database in place of a damaged one, after saving what it can of that. */
 export function replacingIfDamaged(
   file: DatabaseFile,
@@ -44,14 +53,10 @@ export function replacingIfDamaged(
   return {
     ...file,
     async open() {
-      const connection = await file.open();
-      if ((await files.size(DAMAGE_NOTE)) === null && (await isSound(connection)))
-        return notingDamage(connection, files);
-      await selectRecords(connection, 'NOT INDEXED').then(onSalvage, ignore);
-      await connection.close();
-      await file.erase();
-      await files.remove(DAMAGE_NOTE);
-      return notingDamage(await file.open(), files);
+      const connection = await openSound(file, files);
+      const salvage = await readSalvage(files);
+      if (salvage) onSalvage(salvage.documents);
+      return notingDamage(connection, files);
     },
   };
 }

@@ -8,6 +8,7 @@ import { dispose, listMarked, markForDisposal } from '../library/disposals';
 import { insertRecord, updateRecord } from '../library/records';
 import { requireSize } from '../storage/checks';
 import { cacheFoldersOf, FOLDERS, parseDocumentPath } from '../storage/paths';
+import { finishSalvage } from './salvage';
 
 export interface RebuildOptions {
   /** For a document whose name went with the database, and that has no title. */
@@ -88,10 +89,15 @@ export async function rebuildRecords(
   salvaged: DocumentRecord[],
   { fallbackName, onProgress }: RebuildOptions,
 ): Promise<void> {
-  const strays = await findStrays(tools);
+  const { database } = tools.library;
+  const [strays, [{ count }]] = await Promise.all([
+    findStrays(tools),
+    database.all<{ count: number }>('SELECT count(*) AS count FROM documents'),
+  ]);
   const salvagedById = new Map(salvaged.map((record) => [record.id, record]));
   for (const [index, stray] of strays.entries()) {
     onProgress?.(index / strays.length);
-    await adopt(tools, stray, `${fallbackName} ${index + 1}`, salvagedById.get(stray.id));
+    await adopt(tools, stray, `${fallbackName} ${count + index + 1}`, salvagedById.get(stray.id));
   }
+  await finishSalvage(database, tools.files);
 }

@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { AppError, failingAs } from '@/domain/errors';
+import { AppError, failingAs, hasCode } from '@/domain/errors';
 import type { Quad, Size } from '@/domain/geometry';
 import { FULL_FRAME, MAX_SCAN_PAGES, startingFilter, withPage, type ScanFilter, type ScanPage } from '@/domain/scan';
 import type { Inspection } from '@/engine/scan/inspect-photo';
@@ -64,6 +64,17 @@ function keepPhoto({ files, darkroom }: IntakeTools, id: string, location: strin
   });
 }
 
+function newPage(
+  id: string,
+  photoSize: Size,
+  { isKnown, ...found }: Inspection,
+  filter: ScanFilter,
+  expectedCorners?: NewPhoto['expectedCorners'],
+): Omit<ScanPage, 'side'> {
+  const corners = found.foundCorners ?? expectedCorners?.(photoSize) ?? FULL_FRAME;
+  return { ...found, id, photoSize, corners, isCropGuessed: !found.foundCorners, rotation: 0, filter };
+}
+
 /** The one way in, for the shutter, the photo picker and the system's camera. Gives the new page's id. */
 export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<string> {
   const { files, engine, darkroom, store } = tools;
@@ -75,22 +86,38 @@ export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<str
   // These ids sort by time, so the photos alone give the pages' first order.
   const id = uuid();
   const steps = [inspect(engine, small, []), keepPhoto(tools, id, photo.location, small)] as const;
-  const [{ isKnown, ...found }] = await Promise.all(steps).catch(async (error: unknown) => {
+  const [inspection] = await Promise.all(steps).catch(async (error: unknown) => {
     await Promise.allSettled(steps);
     await Promise.allSettled(photoPaths(id).map((path) => files.remove(path)));
     throw error;
   });
-  const corners = found.foundCorners ?? photo.expectedCorners?.(small.original) ?? FULL_FRAME;
-  const filter = startingFilter(mode, photo.preferredFilter);
-  const page = {
-    ...found,
+  const page = newPage(
     id,
-    photoSize: small.original,
-    corners,
-    isCropGuessed: !found.foundCorners,
-    rotation: 0,
-    filter,
-  } as const;
+    small.original,
+    inspection,
+    startingFilter(mode, photo.preferredFilter),
+    photo.expectedCorners,
+  );
   await store.change({ pages: withPage(store.state.getState(), page, photo.retakes) });
   return id;
+}
+
+async function pageOfOrphan({ files, engine, darkroom }: IntakeTools, id: string): Promise<ScanPage> {
+  const small = await darkroom.shrinkPhoto(rawPhotoPath(id), SMALL_PHOTO);
+  await files.remove(smallPhotoPath(id));
+  await files.appendBase64(smallPhotoPath(id), small.base64);
+  return { ...newPage(id, small.original, await inspect(engine, small, []), 'enhanced'), side: 'none' };
+}
+
+/** Stores all of the pages at once: the next launch would delete the photos that a partial manifest left out. */
+export async function adoptOrphans(tools: IntakeTools): Promise<void> {
+  const pages: ScanPage[] = [];
+  for (const id of tools.store.orphans) {
+    try {
+      pages.push(await pageOfOrphan(tools, id));
+    } catch (error) {
+      if (!hasCode(error, 'damagedImage')) throw error;
+    }
+  }
+  await tools.store.change({ pages });
 }

@@ -1,9 +1,8 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { failingAs } from '@/domain/errors';
+import { ignore } from '@/domain/ignore';
 import type { Scan } from '@/domain/scan';
 import type { FileStore } from '../contracts/file-store';
-import { requireSize } from '../storage/checks';
-import { newStagingPath } from '../storage/paths';
+import { readJson, writeJson } from '../storage/json-file';
 
 export const SCAN_FOLDER = 'data/scan';
 
@@ -42,36 +41,32 @@ async function revisions(files: FileStore): Promise<number[]> {
 
 export async function readManifest(files: FileStore): Promise<Manifest | null> {
   const latest = (await revisions(files)).pop();
-  if (latest === undefined) return null;
-  const path = manifestPath(latest);
-  const base64 = await files.readBase64(path, 0, await requireSize(files, path));
-  return JSON.parse(new TextDecoder().decode(fromBase64(base64)));
+  return latest === undefined ? null : readJson(files, manifestPath(latest));
 }
 
 /** A crash leaves the old manifest or the new one. Null removes it. */
 export function writeManifest(files: FileStore, manifest: Manifest | null): Promise<void> {
   return failingAs('storageFailed', async () => {
     const old = await revisions(files);
-    if (manifest) {
-      const staged = newStagingPath();
-      await files.appendBase64(staged, toBase64(new TextEncoder().encode(JSON.stringify(manifest))));
-      await files.move(staged, manifestPath(Math.max(0, ...old) + 1));
-    }
-    for (const revision of old) await files.remove(manifestPath(revision));
+    const removeOld = async (): Promise<void> => {
+      for (const revision of old) await files.remove(manifestPath(revision));
+    };
+    if (!manifest) return removeOld();
+    await writeJson(files, manifestPath(Math.max(0, ...old) + 1), manifest);
+    await removeOld().catch(ignore);
   });
 }
 
 /** Oldest first. */
-export async function listRawPhotos(files: FileStore): Promise<string[]> {
+export async function listPhotoIds(files: FileStore): Promise<string[]> {
   const names = (await files.list(SCAN_FOLDER)).filter((name) => name.endsWith('.raw'));
-  return names.sort().map((name) => `${SCAN_FOLDER}/${name}`);
+  return names.sort().map((name) => name.slice(0, -'.raw'.length));
 }
 
-/** Removes the photos that a crash left without a page. */
-export async function removeStrayPhotos(files: FileStore, { pages }: Scan): Promise<void> {
-  const kept = new Set(pages.flatMap(({ id }) => photoPaths(id)));
+/** Removes what a crash left: photos without a page, and an earlier manifest. */
+export async function removeStrays(files: FileStore, { pages }: Scan): Promise<void> {
+  const latest = manifestPath(Math.max(...(await revisions(files))));
+  const kept = new Set([latest, ...pages.flatMap(({ id }) => photoPaths(id))]);
   const paths = (await files.list(SCAN_FOLDER)).map((name) => `${SCAN_FOLDER}/${name}`);
-  await Promise.all(
-    paths.filter((path) => !path.endsWith('.json') && !kept.has(path)).map((path) => files.remove(path)),
-  );
+  await Promise.all(paths.filter((path) => !kept.has(path)).map((path) => files.remove(path)));
 }

@@ -6,11 +6,11 @@ import type { FileStore } from '../contracts/file-store';
 import type { Library } from '../library/library';
 import { selectRecords } from '../library/records';
 import {
-  listRawPhotos,
+  listPhotoIds,
   PHOTO_PICKER_FOLDER,
   photoPaths,
   readManifest,
-  removeStrayPhotos,
+  removeStrays,
   SCAN_FOLDER,
   writeManifest,
   type Manifest,
@@ -19,7 +19,7 @@ import {
 /** The one scan in progress. It outlives the app, until it is saved or discarded. */
 export interface ScanStore {
   state: StoreApi<Scan>;
-  /** The photos of a scan whose manifest could not be read at launch, as after a power cut. */
+  /** The ids of the photos of a scan whose manifest could not be read at launch, as after a power cut. */
   orphans: string[];
   /** Shows at once, and resolves when it is stored. A page that is left out loses its photos. */
   change(changes: Partial<Scan>): Promise<void>;
@@ -37,7 +37,7 @@ async function wasSaved({ database }: Library, { saving }: Manifest): Promise<bo
 async function restore(files: FileStore, library: Library): Promise<Scan | undefined> {
   const manifest = await readManifest(files);
   if (manifest && !(await wasSaved(library, manifest))) {
-    await removeStrayPhotos(files, manifest.scan).catch(ignore);
+    await removeStrays(files, manifest.scan).catch(ignore);
     return manifest.scan;
   }
   await writeManifest(files, null)
@@ -48,7 +48,7 @@ async function restore(files: FileStore, library: Library): Promise<Scan | undef
 export async function openScanStore(files: FileStore, library: Library): Promise<ScanStore> {
   let orphans: string[] = [];
   const restored = await restore(files, library).catch(async () => {
-    orphans = await listRawPhotos(files).catch(() => []);
+    orphans = await listPhotoIds(files).catch(() => []);
     return undefined;
   });
   const state = createStore<Scan>(() => restored ?? emptyScan('document'));

@@ -4,7 +4,7 @@ import type { Scan } from '@/domain/scan';
 import type { Imaging } from '../contracts/imaging';
 import type { JobTools } from '../jobs/job';
 import { createDarkroom, type Darkroom } from './darkroom';
-import { addPhoto, sight, type NewPhoto, type Sighting } from './intake';
+import { addPhoto, adoptOrphans, sight, type NewPhoto, type Sighting } from './intake';
 import { openScanStore, type ScanStore } from './scan-store';
 
 export interface Scanner extends ScanStore, Pick<Darkroom, 'picture' | 'warmUp'> {
@@ -22,9 +22,7 @@ export async function openScanner({ files, engine, library }: JobTools, imaging:
   const tools = { files, engine, darkroom, store };
   // Pages keep the order of their photos, and none arrives in a scan that has ended.
   const inTurn = pLimit(1);
-  for (const location of store.orphans) {
-    inTurn(() => addPhoto(tools, { location, preferredFilter: 'enhanced' })).catch(ignore);
-  }
+  if (store.orphans.length > 0) inTurn(() => adoptOrphans(tools)).catch(ignore);
   return {
     ...store,
     picture: darkroom.picture,

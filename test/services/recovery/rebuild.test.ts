@@ -54,6 +54,27 @@ test('damage to an index loses no name or date', async () => {
   expect(await (await restart(before)).library.list({ order: 'date' })).toEqual(documents.toReversed());
 });
 
+test('one damaged page of records costs only the names on that page', async () => {
+  const before = await nodeRuntime();
+  const bytes = await makePdf();
+  for (let number = 10; number < 70; number++) await addDocument(before, `Bill ${number}`, bytes);
+  const database = readFileSync(before.databaseFile.path);
+  const start = Math.floor(database.indexOf('Bill 40') / PAGE_BYTES) * PAGE_BYTES;
+  writeFileSync(before.databaseFile.path, database.fill(0xab, start, start + PAGE_BYTES));
+
+  const names = (await list(await restart(before))).map(({ name }) => name);
+  expect(names).toHaveLength(60);
+  expect(names).toEqual(expect.arrayContaining(['Bill 10', 'Bill 69']));
+  expect(names).not.toContain('Bill 40');
+});
+
+test('a garbled record does not stop the rebuild', async () => {
+  const before = await savedLibrary();
+  await before.library.database.run("UPDATE documents SET name = x'abab' WHERE id = ?", [before.lease.id]);
+  await overwriteFirstPageOf(before, 'documentsByDate');
+  expect(await list(await restart(before))).toMatchObject([{ name: 'Flat 4' }, { name: 'Receipt' }]);
+});
+
 test('damage that a query meets is mended at the next launch', async () => {
   const before = await savedLibrary();
   await overwriteFirstPageOf(before, 'signatures');
