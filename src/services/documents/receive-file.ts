@@ -5,7 +5,7 @@ import { checkFileSize, LIMITS } from '@/domain/limits';
 import { checksumAt, documentTwins } from '../archive/twins';
 import type { Job } from '../jobs/job';
 import type { Runtime } from '../runtime';
-import { requireSize } from '../storage/checks';
+import { requireFreeSpace, requireSize } from '../storage/checks';
 import { newStagingPath } from '../storage/paths';
 import { importPdfs } from './import-pdfs';
 
@@ -17,7 +17,11 @@ async function takeCopy({ files }: Runtime, job: Job, { uri, isCopy }: IncomingF
   // A sender that streams its file reports no size.
   const reportedBytes = await files.size(uri);
   if (reportedBytes) checkFileSize(reportedBytes, LIMITS.pdfBytes);
-  await files.copy(uri, copy);
+  await files.copy(uri, copy).catch(async (error: unknown) => {
+    // A full disk is no fault of the file.
+    await requireFreeSpace(files, reportedBytes ?? 0);
+    throw error;
+  });
   return copy;
 }
 

@@ -59,6 +59,16 @@ test("another app's file is left where it is, and opening it twice adds it once"
   expect([...runtime.files.contents.keys()]).toEqual([file.uri, first.filePath]);
 });
 
+test("a disk that fills up while another app's file is copied is named as the cause", async () => {
+  const runtime = await nodeRuntime();
+  runtime.files.copy = async () => {
+    runtime.files.freeBytes = async () => 0;
+    throw new Error('No space left');
+  };
+  const work = (job) => receiveFile(runtime, job, { uri: 'content://mail/7', name: 'Offer.pdf', isCopy: false });
+  expect((await runtime.jobs.start({ work }).outcome).failure.code).toBe('lowStorage');
+});
+
 test('a shared copy has a name that a file system can hold', async () => {
   const shared = [];
   const runtime = await nodeRuntime({ sharing: { shareFiles: async (paths) => shared.push(...paths) } });
