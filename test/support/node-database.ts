@@ -4,18 +4,13 @@ import { join } from 'node:path';
 import sqlite from 'node-sqlite3-wasm';
 import { onTestFinished } from 'vitest';
 
-/** A DatabaseFile on real SQLite, at `path`, which lasts as long as the test. */
-export function nodeDatabaseFile() {
-  const folder = mkdtempSync(join(tmpdir(), 'quirelock-'));
-  const path = join(folder, 'library.db');
+/** A DatabaseFile on real SQLite. */
+export function databaseFileAt(path) {
   let database;
   const close = () => database?.isOpen && database.close();
-  onTestFinished(() => {
-    close();
-    rmSync(folder, { recursive: true });
-  });
   return {
     path,
+    close,
     async open() {
       // As after a restart: the last run's connection is gone, with any transaction that it had begun.
       close();
@@ -29,4 +24,18 @@ export function nodeDatabaseFile() {
     },
     erase: async () => rmSync(path, { force: true }),
   };
+}
+
+/** A new folder, which lasts as long as the test. */
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'quirelock-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return folder;
+}
+
+/** A DatabaseFile that lasts as long as the test. */
+export function nodeDatabaseFile(folder = temporaryFolder()) {
+  const file = databaseFileAt(join(folder, 'library.db'));
+  onTestFinished(file.close);
+  return file;
 }
