@@ -65,21 +65,29 @@ function DockTab({ name, isActive, onPress, onActiveWidth }: DockTabProps): Reac
   );
 }
 
+/** It appears in its place, and glides from then on. */
+function Pill({ left, width }: { left: number; width: number }): ReactNode {
+  const glide = useAnimatedStyle(() => ({
+    width: withTiming(width, PILL_MOTION),
+    transform: [{ translateX: withTiming(left, PILL_MOTION) }],
+  }));
+  return (
+    <Animated.View style={[styles.pill, glide]}>
+      <BrandGradient style={layout.fill} />
+    </Animated.View>
+  );
+}
+
 export function TabDock({ state, navigation }: MaterialTopTabBarProps): ReactNode {
   const { card, line } = usePalette();
   const innerWidth = useWindowDimensions().width - 2 * (GUTTER + PADDING + BORDER);
   const [pillWidth, setPillWidth] = useState(0);
   // The resting tabs share what the active one leaves.
   const pillLeft = (state.index * (innerWidth - pillWidth)) / (state.routes.length - 1);
-  const pill = useAnimatedStyle(() => ({
-    width: withTiming(pillWidth, PILL_MOTION),
-    transform: [{ translateX: withTiming(pillLeft, PILL_MOTION) }],
-  }));
+
   return (
     <View role="tablist" style={[styles.dock, SHADOW.dock, { backgroundColor: card, borderColor: line }]}>
-      <Animated.View style={[styles.pill, pill]}>
-        <BrandGradient style={layout.fill} />
-      </Animated.View>
+      {pillWidth > 0 && <Pill left={pillLeft} width={pillWidth} />}
       {state.routes.map(({ key, name }, index) => (
         <DockTab
           key={key}

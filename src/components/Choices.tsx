@@ -106,9 +106,14 @@ export function Segments<Value>(group: ChoicesProps<Value>): ReactNode {
 }
 
 function ChoiceRow({ isChosen, ...row }: OptionProps): ReactNode {
-  const { brand, line } = usePalette();
+  const { brand, card, line } = usePalette();
   return (
-    <MenuRow {...row} aria-checked={isChosen} style={[styles.choiceRow, { borderColor: isChosen ? brand : line }]}>
+    <MenuRow
+      {...row}
+      aria-checked={isChosen}
+      color={isChosen ? 'brand' : 'ink'}
+      style={[styles.choiceRow, { backgroundColor: card, borderColor: isChosen ? brand : line }]}
+    >
       {isChosen && <Icon name="check" color="brand" />}
     </MenuRow>
   );
@@ -124,7 +129,7 @@ export function ChoiceRows<Value>(group: ChoicesProps<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   chipScroller: { flexGrow: 0, flexShrink: 0 },
-  chipTarget: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  chipTarget: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     flexDirection: 'row',

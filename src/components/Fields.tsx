@@ -20,6 +20,7 @@ function BareInput({ style, ...input }: TextInputProps): ReactNode {
   const { ink, muted, isDark } = usePalette();
   return (
     <TextInput
+      maxFontSizeMultiplier={2}
       placeholderTextColor={muted}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...input}
@@ -97,7 +98,14 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   return (
     <View style={[styles.box, styles.search, { backgroundColor: card, borderColor: line }]}>
       <Icon name="search" color="brand" />
-      <BareInput aria-label={label} placeholder={label} autoCorrect={false} returnKeyType="search" {...input} />
+      <BareInput
+        aria-label={label}
+        placeholder={label}
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={1.3}
+        {...input}
+      />
       {input.value !== '' && (
         <IconButton icon="x-circle" color="muted" label={t('clearSearch')} onPress={() => input.onChangeText('')} />
       )}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/constants/icons';
@@ -70,7 +70,7 @@ export function SheetRow(row: ComponentProps<typeof MenuRow>): ReactNode {
   return <MenuRow {...row} style={{ borderTopWidth: StyleSheet.hairlineWidth, borderColor: usePalette().line }} />;
 }
 
-/** Three SheetTiles to a row. */
+/** Three SheetTiles to a row, or two when the text is large. */
 export function SheetGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -81,10 +81,11 @@ export function SheetTile({
   color,
   ...tappable
 }: TappableProps & { icon: IconName; fill: string; color?: ColorName }): ReactNode {
+  const width = useWindowDimensions().fontScale > 1.15 ? '50%' : '33.33%';
   return (
-    <Tappable {...tappable} style={styles.tile}>
+    <Tappable {...tappable} style={[styles.tile, { width }]}>
       <IconTile name={icon} size={40} fill={fill} color={color} />
-      <Label type="caption" centered>
+      <Label type="caption" centered maxFontSizeMultiplier={1.7}>
         {tappable.label}
       </Label>
     </Tappable>
@@ -104,5 +105,5 @@ const styles = StyleSheet.create({
   titleRow: { paddingLeft: GUTTER, paddingRight: 4 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { width: '33.33%', alignItems: 'center', gap: 6, paddingVertical: 10, paddingHorizontal: 2 },
+  tile: { alignItems: 'center', gap: 6, paddingVertical: 10, paddingHorizontal: 2 },
 });

@@ -29,11 +29,14 @@ export function showFailure(error: unknown): void {
 
 export function ToastHost(): ReactNode {
   const { text } = useToast();
-  const { ink } = usePalette();
+  const { ink, outline } = usePalette();
   const { bottom } = useSafeAreaInsets();
   if (text === null) return null;
   return (
-    <View role="status" style={[styles.capsule, SHADOW.floating, { backgroundColor: ink, bottom: bottom + 96 }]}>
+    <View
+      role="status"
+      style={[styles.capsule, SHADOW.floating, { backgroundColor: ink, borderColor: outline, bottom: bottom + 96 }]}
+    >
       <Label type="hint" color="canvas" centered>
         {text}
       </Label>
@@ -49,6 +52,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 18,
     paddingVertical: 12,
     borderRadius: RADIUS.sheet,
+    // Sets it off from the camera, which is dark in the light theme too.
+    borderWidth: 1,
     pointerEvents: 'none',
   },
 });

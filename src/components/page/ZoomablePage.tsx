@@ -1,6 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Size } from '@/domain/geometry';
 import type { OpenDocument } from '@/services/documents/open-documents';
+import { layout } from '../layout';
+import { usePalette } from '../palette';
 import { Measured } from './Measured';
 import { layOutPage } from './page-layout';
 import { PageStage } from './PageStage';
@@ -36,5 +39,9 @@ function FittedPage({ document, page, viewport, children }: ZoomablePageProps & 
 
 /** Fills its parent with one page, which starts out whole and can be zoomed and moved. */
 export function ZoomablePage(props: ZoomablePageProps): ReactNode {
-  return <Measured>{(viewport) => <FittedPage key={props.page} {...props} viewport={viewport} />}</Measured>;
+  return (
+    <View style={[layout.fill, { backgroundColor: usePalette().well }]}>
+      <Measured>{(viewport) => <FittedPage key={props.page} {...props} viewport={viewport} />}</Measured>
+    </View>
+  );
 }

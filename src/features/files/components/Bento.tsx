@@ -18,14 +18,14 @@ import type { Importer } from '../hooks/use-import';
 interface TileProps extends TappableProps {
   icon: IconName;
   color: keyof typeof TILE_COLORS;
-  /** Its part of the row's width. */
+  /** Its part of the width that the labels leave. */
   share?: number;
   isTall?: boolean;
 }
 
 function Tile({ icon, color, share, isTall, ...tappable }: TileProps): ReactNode {
   return (
-    <Tappable {...tappable} style={share ? { flex: share } : undefined}>
+    <Tappable {...tappable} style={isTall ? styles.tall : { flexGrow: share }}>
       <Raised style={[styles.tile, isTall ? layout.centered : layout.tightRow]}>
         <IconTile name={icon} size={isTall ? 56 : 32} fill={TILE_COLORS[color]} />
         <Label type="tile" centered={isTall} maxFontSizeMultiplier={1.3}>
@@ -48,7 +48,7 @@ export function Bento({ importer }: { importer: Importer }): ReactNode {
   return (
     <View style={[styles.frame, { borderColor: usePalette().frame }]}>
       <View style={styles.row}>
-        <Tile {...tileOf('scan')} label={t('scan')} color="cyan" share={4} isTall />
+        <Tile {...tileOf('scan')} label={t('scan')} color="cyan" isTall />
         <View style={styles.stacked}>
           <Tile {...tileOf('protect')} color="violet" />
           <Tile {...tileOf('idCard')} color="brown" />
@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.header,
     borderWidth: 1.5,
   },
-  row: { flexDirection: 'row', gap: 9 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 9 },
+  tall: { flex: 4 },
   stacked: { flex: 6, gap: 9 },
   tile: { flexGrow: 1, minHeight: 56, padding: 10, gap: 8, borderRadius: 15 },
 });

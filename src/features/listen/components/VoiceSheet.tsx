@@ -29,8 +29,10 @@ export function NoVoiceNotice({ voices }: { voices: Voices }): ReactNode {
 }
 
 export function VoiceSheet({ voices, onLanguage, onClose }: VoiceSheetProps): ReactNode {
-  const { t } = useTranslation('listen');
+  const { t, i18n } = useTranslation('listen');
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  // Most languages write a language's name in lower case within a sentence.
+  const capitalised = (name: string): string => name.charAt(0).toLocaleUpperCase(i18n.language) + name.slice(1);
   const choices = voices.choices.map(({ id, name, language: tag, isEnhanced }, index) => ({
     value: id,
     label: name ?? t('voice.numbered', { number: index + 1 }),
@@ -47,7 +49,7 @@ export function VoiceSheet({ voices, onLanguage, onClose }: VoiceSheetProps): Re
       <Sheet key="languages" title={t('voice.language')} onClose={() => setIsChoosingLanguage(false)}>
         <ChoiceRows
           label={t('voice.language')}
-          choices={voices.languages}
+          choices={voices.languages.map(({ value, label }) => ({ value, label: capitalised(label) }))}
           value={voices.language.value}
           onChange={chooseLanguage}
         />
@@ -60,7 +62,7 @@ export function VoiceSheet({ voices, onLanguage, onClose }: VoiceSheetProps): Re
         <MenuRow
           icon="globe"
           label={t('voice.language')}
-          hint={voices.language.label}
+          hint={capitalised(voices.language.label)}
           disabled={voices.languages.length === 0}
           onPress={() => setIsChoosingLanguage(true)}
         >

@@ -53,7 +53,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'paywall'>): ReactNode
       onPress={restore}
       style={[layout.centered, styles.restore]}
     >
-      <Label type="tab" style={{ color: FIXED.onGold }}>
+      <Label type="tab" maxFontSizeMultiplier={1.1} style={{ color: FIXED.onGold }}>
         {t('restore')}
       </Label>
     </Tappable>
@@ -112,8 +112,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'paywall'>): ReactNode
 const styles = StyleSheet.create({
   restore: {
     minHeight: 44,
-    maxWidth: '45%',
-    paddingHorizontal: 12,
+
+    paddingHorizontal: 10,
     borderRadius: RADIUS.field,
     backgroundColor: FIXED.gold,
   },

@@ -50,7 +50,7 @@ export function PurposeDialog({ onClose }: { onClose(): void }): ReactNode {
         <TextField
           key={field}
           label={t(`purpose.${field}`)}
-          placeholder={t(`purpose.${field}Example`)}
+          hint={t(`purpose.${field}Example`)}
           value={typed[field]}
           error={errors[field]}
           maxLength={MAX_LENGTH}

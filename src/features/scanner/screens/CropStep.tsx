@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Action, ActionRow } from '@/components/Action';
 import { Button, ButtonRow } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -51,16 +51,23 @@ export function CropStep({ page, onDone }: { page: ScanPage; onDone(): void }): 
           )
         }
       </Measured>
-      <ActionRow>
-        <Action icon="crop" label={t('crop.auto')} disabled={!page.foundCorners} onPress={() => crop([page], found)} />
-        <Action icon="maximize" label={t('crop.reset')} onPress={() => crop([page], whole)} />
+      <View style={styles.actions}>
+        <ActionRow style={styles.pair}>
+          <Action
+            icon="crop"
+            label={t('crop.auto')}
+            disabled={!page.foundCorners}
+            onPress={() => crop([page], found)}
+          />
+          <Action icon="maximize" label={t('crop.reset')} onPress={() => crop([page], whole)} />
+        </ActionRow>
         {pages.length > 1 && (
-          <>
+          <ActionRow style={styles.pair}>
             <Action icon="layers" label={t('crop.autoAll')} onPress={() => crop(pages, found)} />
             <Action icon="copy" label={t('crop.resetAll')} onPress={() => crop(pages, whole)} />
-          </>
+          </ActionRow>
         )}
-      </ActionRow>
+      </View>
       <View style={layout.footer}>
         <ButtonRow>
           <Button look="raised" label={t('common:cancel')} onPress={onDone} />
@@ -70,3 +77,9 @@ export function CropStep({ page, onDone }: { page: ScanPage; onDone(): void }): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With long labels each pair takes a line.
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  pair: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 0 },
+});

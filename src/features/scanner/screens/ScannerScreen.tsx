@@ -14,6 +14,7 @@ import { PALETTES } from '@/constants/theme';
 import type { DocumentRecord } from '@/domain/document';
 import { ignore } from '@/domain/ignore';
 import { emptyScan } from '@/domain/scan';
+import { useIsLocked } from '@/services/app-lock';
 import { useJob } from '@/services/jobs/use-job';
 import type { ScreenProps } from '@/services/navigation';
 import { useRuntime } from '@/services/runtime-context';
@@ -33,6 +34,7 @@ export function ScannerScreen({ route, navigation }: ScreenProps<'scan'> | Scree
   const finish = useFinish();
   const access = useCameraAccess();
   const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const job = useJob<DocumentRecord[]>(TOOL_OF_MODE[mode]);
   const hasPages = pages.length > 0;
   const [step, setStep] = useState<Step>(hasPages ? 'review' : 'capture');
@@ -83,7 +85,7 @@ export function ScannerScreen({ route, navigation }: ScreenProps<'scan'> | Scree
   }
   return (
     <PaletteContext value={PALETTES.dark}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && !isLocked && <StatusBar style="light" />}
       <Screen>
         <ScanSteps
           step={step}

@@ -15,11 +15,12 @@ export function AddBar(actions: Partial<Record<AddKind, () => void>>): ReactNode
   const { t } = useTranslation('sign');
   const kinds = (Object.keys(ICONS) as AddKind[]).filter((kind) => actions[kind]);
   return (
-    <ActionRow>
+    <ActionRow style={{ marginTop: 4 }}>
       {kinds.map((kind) => (
         <Action
           key={kind}
           icon={ICONS[kind]}
+          color="brand"
           label={t(`add.${kind}`)}
           text={t(`kinds.${kind}`)}
           onPress={actions[kind]}

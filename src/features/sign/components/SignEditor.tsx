@@ -5,7 +5,6 @@ import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { ShownPage } from '@/components/page/StagedPage';
 import { ZoomablePage } from '@/components/page/ZoomablePage';
-import { usePalette } from '@/components/palette';
 import { TAB_GUTTER } from '@/constants/theme';
 import type { Point, Rect } from '@/domain/geometry';
 import { TICK } from '@/domain/placement';
@@ -38,7 +37,6 @@ const MAX_TEXT_LENGTH = 1000;
 
 export function SignEditor({ document, page, placements, form }: SignEditorProps): ReactNode {
   const { t } = useTranslation('sign');
-  const { well } = usePalette();
   const { pageSizes } = document;
   const pageSize = pageSizes[page - 1];
   const filled = useFilledDocument(document, form);
@@ -108,7 +106,7 @@ export function SignEditor({ document, page, placements, form }: SignEditorProps
           <Notice tone="caution" text={describeFailure(failure)} />
         </View>
       )}
-      <View style={[layout.fill, { backgroundColor: well }]}>
+      <View style={layout.fill}>
         <ZoomablePage document={filled.shown} page={page}>
           {renderOverlay}
         </ZoomablePage>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet, SheetGrid, SheetTile } from '@/components/overlay/Sheet';
 import { showFailure } from '@/components/overlay/Toast';
-import { usePalette } from '@/components/palette';
+import { TILE_COLORS } from '@/constants/theme';
 import { CATEGORIES, TOOLS } from '@/constants/tools';
 import type { DocumentRecord } from '@/domain/document';
 import type { DocumentToolId } from '@/domain/routes';
@@ -13,7 +13,6 @@ import { useRuntime } from '@/services/runtime-context';
 
 export function ActionSheet({ record, onClose }: { record: DocumentRecord; onClose(): void }): ReactNode {
   const { t } = useTranslation(['tools', 'common']);
-  const { brand } = usePalette();
   const runtime = useRuntime();
   const routes = useRoutes();
   const tools = useVisibleTools().filter((tool): tool is DocumentToolId => TOOLS[tool].suits?.(record) ?? false);
@@ -31,7 +30,7 @@ export function ActionSheet({ record, onClose }: { record: DocumentRecord; onClo
   return (
     <Sheet title={record.name} onClose={onClose}>
       <SheetGrid>
-        <SheetTile icon="share-2" fill={brand} color="onSolid" label={t('common:share')} onPress={share} />
+        <SheetTile icon="share" fill={TILE_COLORS.blue} label={t('common:share')} onPress={share} />
         {tools.map((tool) => (
           <SheetTile
             key={tool}
