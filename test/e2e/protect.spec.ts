@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { PDFName } from 'pdf-lib';
 import { encryptPdf, makePdf } from '../support/make-pdf';
 import { pageTexts, readPdf } from '../support/read-pdf';
@@ -105,6 +106,21 @@ test('Remove protection asks for the password even when the document is open', a
   await field(page, 'Current password').fill(PASSWORD);
   await button(page, 'Remove protection').click();
   expect(pageTexts((await share(page)).bytes)).toEqual(['Page 1']);
+});
+
+test('a large file, of which the viewer holds the only copy, reaches the job whole', async ({ page }) => {
+  const payload = randomBytes(17_000_000);
+  const large = await makePdf({
+    change: ({ catalog, context }) => catalog.set(PDFName.of('Extra'), context.register(context.stream(payload))),
+  });
+  await launch(page);
+  await openToolWith(page, 'Security', 'Protect', { 'Album.pdf': large });
+  await typeNewPassword(page);
+  await button(page, 'Protect').click();
+  const stream = readPdf((await share(page)).bytes, PASSWORD)
+    .getTrailer()
+    .get('Root', 'Extra');
+  expect(payload.equals(stream.readStream().asUint8Array())).toBe(true);
 });
 
 test('a digitally signed document is never replaced', async ({ page }) => {

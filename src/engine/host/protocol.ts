@@ -37,10 +37,18 @@ export interface AppForPage {
   progress(callId: number, fraction: number): void;
 }
 
-export interface WorkerForPage {
+/** A worker that has a file's only copy. */
+export interface Borrower {
+  copyOf(handle: BytesHandle): Promise<Uint8Array>;
+  forget(handle: BytesHandle): Promise<void>;
+}
+
+export interface WorkerForPage extends Borrower {
   run(call: OperationCall): Promise<unknown>;
 }
 
 export interface PageForWorker extends AssetSource, Pick<AppForPage, 'progress'> {
-  copyOf(handle: BytesHandle): Uint8Array;
+  copyOf(handle: BytesHandle): Promise<Uint8Array>;
+  /** The handle then holds only for as long as this worker runs. */
+  borrow(handle: BytesHandle): Promise<Uint8Array>;
 }

@@ -1,5 +1,11 @@
 import { toFailure } from '@/domain/errors';
+import { MEGABYTE } from '@/domain/limits';
 import type { BytesHandle } from './protocol';
+
+/** Large enough that one copy fewer matters on a phone. */
+export function isLarge({ size }: BytesHandle): boolean {
+  return size > 16 * MEGABYTE;
+}
 
 export function isBytes(value: unknown): value is Uint8Array<ArrayBuffer> {
   return value instanceof Uint8Array;

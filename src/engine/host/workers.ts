@@ -1,19 +1,19 @@
-import { createBirpc } from 'birpc';
+import { createBirpc, type BirpcReturn } from 'birpc';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import { bytesOf, hold, release } from './byte-store';
+import { copyOf, hold, lend, release } from './byte-store';
 import { embeddedAssets, embeddedBytes } from './embedded-assets';
 import type { AppForPage, BytesHandle, PageForApp, PageForWorker, WorkerForPage } from './protocol';
 import { buffersIn, findDeep, isBytes, isHandle, replaceDeep, withPlainError } from './values';
 
-interface RunningWorker extends WorkerForPage {
+interface RunningWorker extends Pick<WorkerForPage, 'run'> {
   end(reason: ErrorCode): void;
 }
 
 function startWorker(scriptUrl: string, progress: AppForPage['progress']): RunningWorker {
   const thread = new Worker(scriptUrl);
   const outputs: BytesHandle[] = [];
-  const remote = createBirpc<WorkerForPage, PageForWorker>(
-    { ...embeddedAssets, progress, copyOf: (handle) => bytesOf(handle).slice() },
+  const remote: BirpcReturn<WorkerForPage, PageForWorker> = createBirpc<WorkerForPage, PageForWorker>(
+    { ...embeddedAssets, progress, copyOf, borrow: (handle) => lend(handle, remote) },
     {
       post: (message) => thread.postMessage(message, buffersIn(message)),
       on: (receive) => thread.addEventListener('message', (event) => receive(event.data)),
