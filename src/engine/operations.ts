@@ -7,7 +7,6 @@ import * as protect from './protect/operations';
 import * as redact from './redact/operations';
 import * as render from './render/operations';
 import * as scan from './scan/operations';
-import * as edges from './edges/operations';
 import * as text from './text/operations';
 import * as archive from './archive/operations';
 
@@ -17,7 +16,6 @@ export const operations = {
   ...protect,
   ...render,
   ...text,
-  ...edges,
   ...scan,
   ...pages,
   ...convert,

@@ -1,6 +1,7 @@
-/** Everything that the app has stored, by name: its files, its database (under `sqlite/`) and its key-value entries. */
-export async function readStorage(page) {
-  const entries = await page.evaluate(async () => {
+import { expect } from '@playwright/test';
+
+function readDataUrls(page) {
+  return page.evaluate(async () => {
     const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const blobs = {};
 
@@ -24,5 +25,12 @@ export async function readStorage(page) {
       });
     return Promise.all(Object.entries(blobs).map(async ([name, pieces]) => [name, await asDataUrl(new Blob(pieces))]));
   });
+}
+
+/** Everything that the app has stored, by name: its files, its database (under `sqlite/`) and its key-value entries. */
+export async function readStorage(page) {
+  let entries;
+  // A read fails if the app changes the file meanwhile.
+  await expect(async () => (entries = await readDataUrls(page))).toPass({ timeout: 60_000 });
   return Object.fromEntries(entries.map(([name, url]) => [name, Buffer.from(url.split(',')[1] ?? '', 'base64')]));
 }
