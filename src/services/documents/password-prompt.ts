@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { hasCode } from '@/domain/errors';
+import { ignore } from '@/domain/ignore';
 
 export interface PasswordPrompt {
   serial: number;
@@ -11,7 +13,15 @@ export interface PasswordPrompt {
 
 export const usePasswordPrompt = create<{ prompt: PasswordPrompt | null }>(() => ({ prompt: null }));
 
+const inTurn = pLimit(1);
 let lastSerial = 0;
+
+/** Shows the prompt until `outcome` settles. */
+async function show(prompt: Omit<PasswordPrompt, 'serial'>, outcome: Promise<unknown>): Promise<void> {
+  usePasswordPrompt.setState({ prompt: { ...prompt, serial: ++lastSerial } });
+  await outcome.catch(ignore);
+  usePasswordPrompt.setState({ prompt: null });
+}
 
 /** Runs `open`, and asks for the file's password until it succeeds. Null if the user gives up. */
 export function withPassword<T>(fileName: string, open: (password?: string) => Promise<T>): Promise<T | null> {
@@ -26,10 +36,7 @@ export function withPassword<T>(fileName: string, open: (password?: string) => P
       return true;
     }
     void unlock().then((isSettled) => {
-      if (isSettled) return;
-      const close = (): void => usePasswordPrompt.setState({ prompt: null });
-      usePasswordPrompt.setState({ prompt: { serial: ++lastSerial, fileName, unlock, skip: () => resolve(null) } });
-      outcome.then(close, close);
+      if (!isSettled) void inTurn(show, { fileName, unlock, skip: () => resolve(null) }, outcome);
     });
   });
   return outcome;
