@@ -34,8 +34,8 @@ export class Serializer {
     return `${number} 0 R`;
   }
 
-  /** Only a stream's own strings are encrypted one by one. The rest are encrypted with their object stream. */
-  addValue(text: TextBuffer, object: PDFObject, strings: Encryption | null = null): void {
+  /** `strings` encrypts each string. Those in an object stream are instead encrypted with it. */
+  addValue(text: TextBuffer, object: PDFObject, strings: Encryption | null): void {
     if (object instanceof PDFNumber) text.add(object.toString());
     else if (object instanceof PDFName) text.add(object.asString());
     else if (object instanceof PDFRef || object instanceof PDFStream) text.add(this.referenceTo(object));

@@ -121,11 +121,20 @@ function addObjects(
   const { Root, Info } = context.trailerInfo;
   let trailerEntries = `/Root ${serializer.referenceTo(Root)}`;
   if (isDict(context.lookup(Info))) trailerEntries += `/Info ${serializer.referenceTo(Info)}`;
+  const catalog = context.lookup(Root);
   serializer.numbers.forEach((number, object) => {
-    if (!(object instanceof PDFStream)) return serializer.addValue(packer.beginObject(number), object);
-    layout.beginObject(number, '<<');
-    serializer.addStreamEntries(layout.text, object, encryption);
-    layout.endStream(object.getContents(), encryption);
+    if (object instanceof PDFStream) {
+      layout.beginObject(number, '<<');
+      serializer.addStreamEntries(layout.text, object, encryption);
+      layout.endStream(object.getContents(), encryption);
+    } else if (object === catalog) {
+      // Some readers look at it before they can decrypt an object stream.
+      layout.beginObject(number, '');
+      serializer.addValue(layout.text, object, encryption);
+      layout.text.add('\nendobj\n');
+    } else {
+      serializer.addValue(packer.beginObject(number), object, null);
+    }
   });
   packer.endPack();
   let count = serializer.numbers.size;

@@ -157,6 +157,15 @@ test('so do those within an object stream', async () => {
   expect(doc.context.lookup(PDFRef.of(8)).values().join(' ')).toBe('/a#2Fb <4142> [ 7 0 7 0 R 7 0 R ]');
 });
 
+test('an encrypted file’s catalog can be read without the password, but not its strings', async () => {
+  const { bytes } = await resave(written({ 1: '<</Type/Catalog/Pages 2 0 R/Lang(tr-TR)/URI<</Base(private)>>>>' }));
+  const file = Buffer.from(bytes).toString('latin1');
+  expect(file).toMatch(/1 0 obj\n<<\/Type \/Catalog/);
+  expect(file).not.toMatch(/tr-TR|private/);
+  const catalog = readPdf(bytes, PASSWORD).getTrailer().get('Root');
+  expect([catalog.get('Lang').asString(), catalog.get('URI', 'Base').asString()]).toEqual(['tr-TR', 'private']);
+});
+
 test('PDF 2.0 stays 2.0 through a repair', async () => {
   const { bytes } = await resave(revise(CLEAN.replace('1.4', '2.0'), { 7: '<<>>' }));
   expect(Buffer.from(bytes).toString('latin1', 0, 8)).toBe('%PDF-2.0');
