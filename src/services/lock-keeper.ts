@@ -19,7 +19,9 @@ export function hasScreenLock(deviceLock: DeviceLock): Promise<boolean> {
 
 /** A phone without a screen lock can recognise nobody, so it lets its holder in. */
 export async function confirmOwner(deviceLock: DeviceLock, reason: string): Promise<boolean> {
-  return !(await hasScreenLock(deviceLock)) || deviceLock.authenticate(reason).catch(() => false);
+  const isAvailable = await deviceLock.isAvailable().catch(() => null);
+  // One that cannot tell is asked all the same, and opens only if asking fails too.
+  return isAvailable === false || deviceLock.authenticate(reason).catch(() => isAvailable === null);
 }
 
 /** Decides when the app locks, and when it asks. */

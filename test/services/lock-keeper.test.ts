@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { onErrand } from '@/services/errands';
-import { createLockKeeper } from '@/services/lock-keeper';
+import { confirmOwner, createLockKeeper } from '@/services/lock-keeper';
 
 const MINUTE = 60_000;
 
@@ -64,4 +64,10 @@ test('a prompt that fails leaves the app locked, and can be tried again', async 
   expect(isLocked()).toBe(true);
   await keeper.unlock();
   expect(isLocked()).toBe(false);
+});
+
+test('a phone that cannot say whether it has a screen lock is still asked', async () => {
+  const fail = () => Promise.reject(new Error('No service'));
+  expect(await confirmOwner({ isAvailable: fail, authenticate: async () => false }, 'Unlock')).toBe(false);
+  expect(await confirmOwner({ isAvailable: fail, authenticate: fail }, 'Unlock')).toBe(true);
 });

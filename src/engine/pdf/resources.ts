@@ -50,7 +50,7 @@ function drawingWithin(resource: PDFObject): Drawing | undefined {
 }
 
 /** A new dictionary with only those of `resources` that are among `uses`. */
-export function pickResources(resources: PDFDict, uses: ResourceUses): PDFDict {
+function pickResources(resources: PDFDict, uses: ResourceUses): PDFDict {
   const picked = resources.context.obj({});
   for (const { kind, name } of uses.values()) {
     const entry = dictAt(resources, kind)?.get(name);

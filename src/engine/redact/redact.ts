@@ -32,7 +32,8 @@ async function replacePages(
   report: ReportProgress,
 ): Promise<PDFDocument> {
   const source = toSource(doc);
-  const choices = source.pages.map((_, index) => ({ page: index + 1 }));
+  // A file that counts too few pages hides the rest from the viewer, so the user has not checked those.
+  const choices = source.pages.slice(0, shown.pageCount).map((_, index) => ({ page: index + 1 }));
   // Read before the swap, the tags stay with the originals. Bookmarks and links are read after it, and lead to the pictures.
   tagsOf(source);
   const pages = [...new Set(marks.map(({ page }) => page))];

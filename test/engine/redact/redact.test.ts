@@ -1,3 +1,4 @@
+import { PDFName, PDFNumber } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { findToRedact } from '@/engine/redact/find-marks';
 import { redactPdf } from '@/engine/redact/redact';
@@ -91,6 +92,16 @@ test('a phrase that only a stamp shows, or that is cropped out of sight, is foun
   expect(pageTexts(bytes)).toEqual(['', '', 'Page 3']);
   expect(holdsText(bytes, 'Zebra')).toBe(false);
   expect(brightness(pagePixels(bytes), [102, 728, 133, 738])).toBe(0);
+});
+
+test('a page that the viewer never showed is not in the copy', async () => {
+  const original = await makePdf({
+    pages: 2,
+    change: ({ catalog }) => catalog.Pages().set(PDFName.of('Count'), PDFNumber.of(1)),
+  });
+  const { bytes } = await redact(original, { phrases: ['Page 1'] });
+  expect(pageTexts(bytes)).toEqual(['']);
+  expect(holdsText(bytes, 'Page 2')).toBe(false);
 });
 
 test('the copy of a protected file is protected', async () => {
