@@ -22,5 +22,7 @@ export function LeaveGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const routes = useRoutes();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+  // A job can finish while the question is up, and then the work has been saved.
+  if (leaving && !hasChanges) setLeaving(null);
   return leaving && <DiscardDialog onStay={() => setLeaving(null)} onDiscard={() => routes.dispatch(leaving)} />;
 }

@@ -31,10 +31,8 @@ export function SupportScreen(): ReactNode {
       ? Linking.openURL(mailtoUrl(ADDRESS, message))
       : sharing.shareText(message.subject, message.body);
     setHasFailed(false);
-    handedOver.then(
-      () => setSentText(text),
-      () => setHasFailed(true),
-    );
+    setSentText(text);
+    handedOver.catch(() => setHasFailed(true));
   }
 
   return (
@@ -68,7 +66,7 @@ export function SupportScreen(): ReactNode {
           onPress={send}
         />
       </View>
-      <LeaveGuard hasChanges={text !== sentText} />
+      <LeaveGuard hasChanges={hasFailed || text !== sentText} />
     </Screen>
   );
 }
