@@ -46,7 +46,7 @@ export function Library({ query, importer, selection: { chosen, toggle } }: Libr
         listing={[order, favouritesOnly, isGrid, query].join()}
         isGrid={isGrid}
         top={
-          <Folding isFolded={isSearching}>
+          <Folding isFolded={isSearching || shown.hasFailed}>
             <Bento importer={importer} />
           </Folding>
         }
