@@ -9,7 +9,7 @@ import { watchForTraps } from './traps';
 export type Pdfium = WrappedPdfiumModule;
 
 const MAX_RESTING_HEAP_BYTES = 128 * MEGABYTE;
-/** Twice what the largest allowed picture needs. A small file can ask for far more, and take the whole page down. */
+/** The largest allowed photo needs up to 800 MB. A small file can ask for far more, and take the whole page down. */
 const MAX_HEAP_BYTES = 1000 * MEGABYTE;
 
 /** The instance that the next document opens in. */
