@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { PDFDocument, StandardFonts } from 'pdf-lib';
-import { savePdf } from '@/engine/pdf/save';
+import { finishPdf } from '@/engine/pdf/save';
 import { SAMPLE_PASSWORD, type SampleDocument } from './catalogue';
 
 interface Outline {
@@ -62,7 +62,7 @@ async function build({ name, pageCount, paragraphs, fields = [], password }: Out
     doc.getPage(0).drawText(label, { x: 60, y: y + 34, size: 12, font });
     doc.getForm().createTextField(label).addToPage(doc.getPage(0), { x: 60, y, width: 475, height: 26 });
   });
-  const { bytes } = await savePdf({
+  const { bytes } = await finishPdf({
     doc,
     protection: password ? { password, permissionFlags: ALL_PERMISSIONS } : null,
   });

@@ -10,7 +10,7 @@ export function formatSize(bytes: number): string {
   return i18next.t('megabytes', { size: Math.round((bytes / MEGABYTE) * 10) / 10 });
 }
 
-export function formatDate(date: string | Date): string {
+export function formatDay(date: string | Date): string {
   return i18next.t('date', { date: new Date(date), day: 'numeric', month: 'short', year: 'numeric' });
 }
 

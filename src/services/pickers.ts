@@ -11,7 +11,7 @@ import { v4 as uuid } from 'uuid';
 import type { PickedFile } from '@/domain/routes';
 import { onErrand } from './errands';
 
-export const MIME_TYPES = {
+export const PICKABLE_TYPES = {
   pdf: ['application/pdf'],
   image: ['image/jpeg', 'image/png'],
   text: ['text/plain'],
@@ -35,7 +35,7 @@ async function keep({ uri, name }: PickedFile): Promise<PickedFile> {
 }
 
 /** None if the user cancels. */
-export async function pickFiles(mimeTypes: string[], { multiple = false } = {}): Promise<PickedFile[]> {
+export async function askForFiles(mimeTypes: string[], { multiple = false } = {}): Promise<PickedFile[]> {
   const { assets } = await onErrand(() =>
     getDocumentAsync({ type: mimeTypes, multiple, copyToCacheDirectory: Platform.OS !== 'ios', base64: false }),
   );

@@ -49,7 +49,7 @@ test('an engine that dies mid-job fails the job clearly, and the viewer beneath 
   await button(page, 'Lease').click();
   await expect(picture(page, 1)).toBeInViewport();
 
-  await killEngineDuring(page, 'protectPdf');
+  await killEngineDuring(page, 'addProtection');
   await protectFromViewer(page);
   await expect(page.getByRole('alert')).toContainText('The work was interrupted');
   await button(page, 'Back').click();

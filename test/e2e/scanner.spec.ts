@@ -96,7 +96,9 @@ test('acceptance 4: the front and back of a card, with a purpose line, make one 
   }
 });
 
-test('acceptance 10: without the camera, the scanner explains why and takes a photo instead, offline too', async ({ page }) => {
+test('acceptance 10: without the camera, the scanner explains why and takes a photo instead, offline too', async ({
+  page,
+}) => {
   await launch(page);
   await page.context().setOffline(true);
   await openTool(page, 'Scan', 'Scan document');

@@ -6,7 +6,7 @@ import { ERROR_CODES } from '@/domain/errors';
 import { LANGUAGES } from '@/domain/languages';
 import { findNameProblem } from '@/domain/names';
 import { resources } from '@/locales';
-import { formatDate, formatPercent, formatSize } from '@/services/formats';
+import { formatDay, formatPercent, formatSize } from '@/services/formats';
 
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
 const IN_FILE_NAME =
@@ -96,7 +96,7 @@ describe('through i18next', () => {
   ])('%s writes sizes, percentages and dates its own way', async (language, ...texts) => {
     await i18next.changeLanguage(language);
     const date = new Date(2026, 2, 9);
-    expect([formatSize(250_000), formatSize(1_500_000), formatPercent(0.3), formatDate(date)]).toEqual(texts);
+    expect([formatSize(250_000), formatSize(1_500_000), formatPercent(0.3), formatDay(date)]).toEqual(texts);
   });
 
   test.each([

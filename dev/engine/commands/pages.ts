@@ -2,16 +2,16 @@ import { AppError } from '@/domain/errors';
 import { parsePageRanges } from '@/domain/page-ranges';
 import type { PageChoice } from '@/engine/pages/assemble';
 import { writeMetadata, type Metadata } from '@/engine/pages/metadata';
-import { mergePdfs, organizePdf, splitPdf } from '@/engine/pages/tools';
+import { joinSources, organizePdf, divideSource } from '@/engine/pages/tools';
 import { inspectPdf } from '@/engine/pdf/inspect';
 import type { Command } from '../command';
 
-export const merge: Command = (sources) => mergePdfs({ sources });
+export const merge: Command = (sources) => joinSources({ sources });
 
 export const extract: Command<{ pages: string }> = async ([source], { pages }) => {
   const { ranges, problem } = parsePageRanges(pages, (await inspectPdf({ source })).pageCount);
   if (problem) throw new AppError('invalidPages', { entry: problem.entry });
-  const [extracted] = await splitPdf({ source, files: [ranges] });
+  const [extracted] = await divideSource({ source, files: [ranges] });
   return extracted;
 };
 

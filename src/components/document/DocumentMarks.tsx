@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import type { DocumentRecord, Stamp } from '@/domain/document';
-import { formatDate, formatSize } from '@/services/formats';
+import { formatDay, formatSize } from '@/services/formats';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 
@@ -15,7 +15,7 @@ export function useDocumentWords(document: DocumentRecord, ownCaption?: string):
   const { pageCount, sizeBytes, updatedAt, isEncrypted, isFavourite, stamp } = document;
   // A recovered document has no page count until it is first unlocked.
   const pages = pageCount > 0 && t('pageCount', { count: pageCount });
-  const caption = ownCaption ?? [pages, formatSize(sizeBytes), formatDate(updatedAt)].filter(Boolean).join(' • ');
+  const caption = ownCaption ?? [pages, formatSize(sizeBytes), formatDay(updatedAt)].filter(Boolean).join(' • ');
   const marks = [
     isEncrypted && t('protected'),
     isFavourite && t('files:favourite'),

@@ -6,7 +6,7 @@ import { RADIUS, type Tone } from '@/constants/theme';
 import { importPdfs, type ImportOutcome } from '@/services/documents/import-pdfs';
 import { describeFailure } from '@/services/formats';
 import { useJob } from '@/services/jobs/use-job';
-import { MIME_TYPES, pickFiles } from '@/services/pickers';
+import { PICKABLE_TYPES, askForFiles } from '@/services/pickers';
 import { IconTile } from '../Icon';
 import { Label } from '../Label';
 import { layout } from '../layout';
@@ -18,7 +18,7 @@ import { Tappable, type TappableProps } from '../Tappable';
 import { ProgressCard } from '../tool/ProgressCard';
 import { LibrarySheet, type PickerProps } from './LibrarySheet';
 
-function SourceCard({ icon, tone, ...tappable }: TappableProps & { icon: IconName; tone: Tone }): ReactNode {
+function PlaceChoice({ icon, tone, ...tappable }: TappableProps & { icon: IconName; tone: Tone }): ReactNode {
   const palette = usePalette();
   return (
     <Tappable {...tappable} style={[styles.source, { backgroundColor: palette.well, borderColor: palette.line }]}>
@@ -38,7 +38,7 @@ export function DocumentPicker(picker: PickerProps): ReactNode {
   const { state, start, cancel } = useJob<ImportOutcome>();
 
   async function pickFromDevice(): Promise<void> {
-    const picked = await pickFiles(MIME_TYPES.pdf, picker);
+    const picked = await askForFiles(PICKABLE_TYPES.pdf, picker);
     if (picked.length === 0) return;
     setProblem('');
     const outcome = await start((job) => importPdfs(job, picked));
@@ -59,8 +59,8 @@ export function DocumentPicker(picker: PickerProps): ReactNode {
         <View style={layout.stack}>
           {problem !== '' && <Notice tone="danger" text={problem} />}
           <View style={styles.sources}>
-            <SourceCard icon="folder" tone="brand" label={t('pick.fromFiles')} onPress={() => setIsBrowsing(true)} />
-            <SourceCard
+            <PlaceChoice icon="folder" tone="brand" label={t('pick.fromFiles')} onPress={() => setIsBrowsing(true)} />
+            <PlaceChoice
               icon="smartphone"
               tone="good"
               label={t('pick.fromDevice')}

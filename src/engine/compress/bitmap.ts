@@ -2,7 +2,7 @@ import { PDFDocument, PDFName, PDFObjectCopier, type PDFRawStream } from 'pdf-li
 import type { Size } from '@/domain/geometry';
 import { appendPage } from '../pdf/append-page';
 import { colorSpaceFor } from '../images/color-space';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import { withPage, withPdfium } from '../pdfium/document';
 import { keptChannels } from './picture';
 
@@ -29,7 +29,7 @@ async function aloneInPdf(image: PDFRawStream): Promise<Uint8Array> {
   if (channels) copy.dict.set(PDFName.of('ColorSpace'), colorSpaceFor(context, channels));
   const resources = context.obj({ XObject: { Image: context.register(copy) } });
   appendPage(doc, { width: 1, height: 1 }, resources, context.stream('/Image Do'));
-  return (await savePdf({ doc, protection: null })).bytes;
+  return (await finishPdf({ doc, protection: null })).bytes;
 }
 
 /**

@@ -3,7 +3,7 @@ import { AppError, failingAs } from '@/domain/errors';
 import { checkPixelCount, isDecodable } from '../images/limit';
 import { inspectPdf } from '../pdf/inspect';
 import { openPdf, type OpenedPdf } from '../pdf/open';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import { withPdfium } from '../pdfium/document';
 import type { PdfSource, ReportProgress, SavedPdf } from '../types';
 import { planFor, spend, type Plan } from './budget';
@@ -42,7 +42,7 @@ async function tidy(doc: PDFDocument, source: PdfSource): Promise<Picture[]> {
 
 async function sizeWithout(pictures: Picture[], opened: OpenedPdf): Promise<number> {
   for (const picture of pictures) replaceStream(picture, PDFRawStream.of(picture.stream.dict, new Uint8Array()));
-  const { bytes } = await savePdf(opened);
+  const { bytes } = await finishPdf(opened);
   for (const picture of pictures) replaceStream(picture, picture.stream);
   return bytes.length + pictures.length * SPARE_BYTES_PER_PICTURE;
 }
@@ -53,9 +53,9 @@ async function saveWithin(
   pictures: Picture[],
   report?: ReportProgress,
 ): Promise<SavedPdf> {
-  if (pictures.length === 0) return savePdf(opened);
+  if (pictures.length === 0) return finishPdf(opened);
   const budget = cap - (await sizeWithout(pictures, opened));
-  if (pictures.reduce((sum, { stream }) => sum + stream.contents.length, 0) <= budget) return savePdf(opened);
+  if (pictures.reduce((sum, { stream }) => sum + stream.contents.length, 0) <= budget) return finishPdf(opened);
 
   const plans: Plan[] = [];
   for (const picture of pictures) {
@@ -64,7 +64,7 @@ async function saveWithin(
   }
   for (let attempt = 0; ; attempt++) {
     await spend(budget * AIMS[attempt], plans, (share) => report?.(PLANNING_SHARE + (1 - PLANNING_SHARE) * share));
-    const saved = await savePdf(opened);
+    const saved = await finishPdf(opened);
     const isAtFloor = AIMS[attempt] === 0 || plans.every(({ step }) => step === 0);
     if (saved.bytes.length <= cap || isAtFloor) return saved;
   }

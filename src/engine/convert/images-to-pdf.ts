@@ -6,7 +6,7 @@ import { checkFileSize, LIMITS } from '@/domain/limits';
 import { embedImage } from '../images/embed';
 import { imageTypeOf } from '../images/header';
 import { checkPageCount } from '../pdf/checks';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import type { ReportProgress, SavedPdf } from '../types';
 import { appendPage } from '../pdf/append-page';
 
@@ -58,7 +58,7 @@ export async function imagesToPdf(
     );
     report?.((index + 1) / images.length);
   }
-  const saved = await savePdf({ doc, protection: null });
+  const saved = await finishPdf({ doc, protection: null });
   checkFileSize(saved.bytes.length, LIMITS.pdfBytes);
   return saved;
 }

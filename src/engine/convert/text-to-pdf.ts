@@ -2,7 +2,7 @@ import { zlibSync } from 'fflate';
 import { PDFDocument } from 'pdf-lib';
 import { PAPER_POINTS } from '@/domain/geometry';
 import { embedFont } from '../pdf/fonts';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import type { ReportProgress, SavedPdf } from '../types';
 import { appendPage } from '../pdf/append-page';
 import { glyphTableFor } from './glyph-table';
@@ -55,5 +55,5 @@ export async function textToPdf(
     appendPage(doc, paper, resources, doc.context.stream(contents, { Filter: 'FlateDecode' }));
     report?.((index + 1) / pages.length);
   });
-  return { pdf: await savePdf({ doc, protection: null }), missing: glyphs.missing };
+  return { pdf: await finishPdf({ doc, protection: null }), missing: glyphs.missing };
 }

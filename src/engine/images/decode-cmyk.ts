@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 import { appendPage } from '../pdf/append-page';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import { withPdfium } from '../pdfium/document';
 import { drawPage } from '../render/draw-page';
 import type { Pixels } from '../types';
@@ -14,5 +14,5 @@ export async function decodeCmykJpeg(bytes: Uint8Array, header: JpegHeader): Pro
   const { width, height } = header.stored;
   const resources = context.obj({ XObject: { Image: context.register(jpegStream(context, bytes, header)) } });
   appendPage(doc, header.stored, resources, context.stream(`${width} 0 0 ${height} 0 0 cm /Image Do`));
-  return withPdfium(await savePdf({ doc, protection: null }), (document) => drawPage(document, 1, width));
+  return withPdfium(await finishPdf({ doc, protection: null }), (document) => drawPage(document, 1, width));
 }

@@ -1,2 +1,2 @@
 export { readMetadata, writeMetadata } from './metadata';
-export { mergePdfs, organizePdf, splitPdf } from './tools';
+export { joinSources, organizePdf, divideSource } from './tools';

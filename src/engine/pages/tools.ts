@@ -4,7 +4,7 @@ import { findMergeProblem } from '@/domain/merge';
 import { countPagesIn, pagesIn, type PageRange } from '@/domain/page-ranges';
 import { checkPageCount } from '../pdf/checks';
 import { openPdf } from '../pdf/open';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import type { PdfSource, Protection, ReportProgress, SavedPdf } from '../types';
 import { assemble, type PageChoice, type Selection } from './assemble';
 import { toSource, type Source } from './source';
@@ -45,7 +45,7 @@ function checkMerge({ sources }: MergeInput, opened: Selection[]): void {
   if (problem) throw new AppError('mergeLimit');
 }
 
-export async function mergePdfs({ sources }: MergeInput, report?: ReportProgress): Promise<SavedPdf> {
+export async function joinSources({ sources }: MergeInput, report?: ReportProgress): Promise<SavedPdf> {
   const selections: Selection[] = [];
   const protections: Protection[] = [];
   const add = async (input: PdfSource): Promise<void> => {
@@ -62,11 +62,11 @@ export async function mergePdfs({ sources }: MergeInput, report?: ReportProgress
   const protection = protections.find(({ password }) => password) ?? protections.at(0) ?? null;
   return failingAs('damagedPdf', async () => {
     const doc = await assemble(selections, { keepsAttachments: true });
-    return savePdf({ doc, protection }, (fraction) => report?.((1 + fraction) / 2));
+    return finishPdf({ doc, protection }, (fraction) => report?.((1 + fraction) / 2));
   });
 }
 
-export function splitPdf({ source: input, files }: SplitInput, report?: ReportProgress): Promise<SavedPdf[]> {
+export function divideSource({ source: input, files }: SplitInput, report?: ReportProgress): Promise<SavedPdf[]> {
   return failingAs('damagedPdf', async () => {
     if (files.length === 0) throw new AppError('invalidPages');
     const { doc: whole, protection } = await openPdf(input);
@@ -75,7 +75,9 @@ export function splitPdf({ source: input, files }: SplitInput, report?: ReportPr
     let totalBytes = 0;
     for (const ranges of files) {
       const doc = await assemble([select(source, ranges)], { keepsAttachments: false });
-      const pdf = await savePdf({ doc, protection }, (fraction) => report?.((saved.length + fraction) / files.length));
+      const pdf = await finishPdf({ doc, protection }, (fraction) =>
+        report?.((saved.length + fraction) / files.length),
+      );
       totalBytes += pdf.bytes.length;
       if (totalBytes > SPLIT_BYTES) throw new AppError('splitTooLarge', { limit: SPLIT_BYTES / MEGABYTE });
       saved.push(pdf);
@@ -92,6 +94,6 @@ export function organizePdf({ source, order }: OrganizeInput, report?: ReportPro
     order.forEach(({ page }) => unseen.delete(page));
     const choices = [...order, ...Array.from(unseen, (page) => ({ page }))];
     const doc = await assemble([{ source: toSource(before), choices }], { keepsAttachments: true });
-    return savePdf({ doc, protection }, report);
+    return finishPdf({ doc, protection }, report);
   });
 }

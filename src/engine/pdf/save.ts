@@ -9,7 +9,7 @@ import { openPdf, type OpenedPdf } from './open';
 import { writeFile } from './write-file';
 
 /** Every saved PDF passes through here. It holds one revision, and only what its catalog and Info reach. */
-export async function savePdf({ doc, protection }: OpenedPdf, report?: ReportProgress): Promise<SavedPdf> {
+export async function finishPdf({ doc, protection }: OpenedPdf, report?: ReportProgress): Promise<SavedPdf> {
   await doc.flush();
   const facts = factsOf({
     pageCount: doc.catalog.Pages().Count().asNumber(),
@@ -25,6 +25,6 @@ export function editPdf(source: PdfSource, change: (doc: PDFDocument) => void | 
   return failingAs('damagedPdf', async () => {
     const opened = await openPdf(source);
     await change(opened.doc);
-    return savePdf(opened);
+    return finishPdf(opened);
   });
 }

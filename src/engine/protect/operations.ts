@@ -1,1 +1,1 @@
-export { protectPdf, unprotectPdf } from './protect';
+export { addProtection, removeProtection } from './protect';

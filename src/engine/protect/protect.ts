@@ -1,7 +1,7 @@
 import { AppError, failingAs } from '@/domain/errors';
 import { findPasswordProblem, type Permissions } from '@/domain/passwords';
 import { openPdf } from '../pdf/open';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import { withPdfium } from '../pdfium/document';
 import type { PdfSource, Protection, ReportProgress, SavedPdf } from '../types';
 
@@ -24,7 +24,7 @@ function toPermissionFlags({ print, copy, edit }: Permissions): number {
 function saveWith(source: PdfSource, protection: Protection | null, report?: ReportProgress): Promise<SavedPdf> {
   return failingAs('damagedPdf', async () => {
     const { doc } = await openPdf(source);
-    const saved = await savePdf({ doc, protection }, report);
+    const saved = await finishPdf({ doc, protection }, report);
     // The result replaces the user's only copy, so a second reader must open it first.
     const reopened = await withPdfium({ bytes: saved.bytes, password: protection?.password }, (pdf) => pdf.pageCount);
     if (reopened !== doc.getPageCount()) throw new AppError('damagedPdf');
@@ -32,7 +32,7 @@ function saveWith(source: PdfSource, protection: Protection | null, report?: Rep
   });
 }
 
-export async function protectPdf(
+export async function addProtection(
   { source, password, allow }: ProtectInput,
   report?: ReportProgress,
 ): Promise<SavedPdf> {
@@ -40,6 +40,6 @@ export async function protectPdf(
   return saveWith(source, { password, permissionFlags: toPermissionFlags(allow) }, report);
 }
 
-export function unprotectPdf({ source }: { source: PdfSource }, report?: ReportProgress): Promise<SavedPdf> {
+export function removeProtection({ source }: { source: PdfSource }, report?: ReportProgress): Promise<SavedPdf> {
   return saveWith(source, null, report);
 }

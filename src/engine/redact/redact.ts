@@ -5,7 +5,7 @@ import { toSource } from '../pages/source';
 import { tagsOf } from '../pages/tags';
 import { keyOf } from '../pdf/objects';
 import { openPdf } from '../pdf/open';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import { withPdfium, type PdfiumDocument } from '../pdfium/document';
 import type { Match } from '../text/search';
 import type { PdfSource, ReportProgress, SavedPdf } from '../types';
@@ -77,7 +77,7 @@ export function redactPdf({ source, boxes, phrases }: RedactInput, report?: Repo
     const doc = await withPdfium(source, (shown) => replacePages(original, shown, marks, stage(0.2, 0.85)));
     dropWhatCannotBeSearched(doc);
     if (!scrub(doc, phrases) && marks.length === 0) throw new AppError('nothingToRedact');
-    const saved = await savePdf({ doc, protection });
+    const saved = await finishPdf({ doc, protection });
     await searchAgain({ bytes: saved.bytes, password: protection?.password }, phrases, stage(0.85, 1));
     return saved;
   });

@@ -2,7 +2,7 @@ import { drawImage, degrees, PDFDocument, type PDFPage, type PDFRef } from 'pdf-
 import type { Rect } from '@/domain/geometry';
 import type { Sheet } from '@/domain/scan-layout';
 import { embedImage } from '../images/embed';
-import { savePdf } from '../pdf/save';
+import { finishPdf } from '../pdf/save';
 import type { SavedPdf } from '../types';
 import type { BilevelImage } from './bilevel';
 
@@ -36,5 +36,5 @@ export async function writeScan({ sheets }: { sheets: Sheet<ScanImage>[] }): Pro
       place(page, 'jpeg' in image ? (await embedImage(doc, image.jpeg)).ref : embedBilevel(doc, image), frame);
     }
   }
-  return savePdf({ doc, protection: null });
+  return finishPdf({ doc, protection: null });
 }

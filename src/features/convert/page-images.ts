@@ -24,7 +24,7 @@ interface PageImagesRequest extends PageImageOptions {
 export const RESOLUTIONS = [72, 150, 300] as const;
 export const FORMATS = ['jpg', 'png'] as const;
 
-const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
+const PICKABLE_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 const BYTES_BETWEEN_SPACE_CHECKS = 10 * MEGABYTE;
 
 export function pageLimitAt(dpi: number): number {
@@ -44,7 +44,7 @@ async function writePages(
 ): Promise<PageImages> {
   const { document, pages, format, dpi } = request;
   const { sessionId } = await job.run('openSession', { source: document.source });
-  const made: PageImages = { paths: [], mimeType: MIME_TYPES[format], sizeBytes: 0, reducedCount: 0 };
+  const made: PageImages = { paths: [], mimeType: PICKABLE_TYPES[format], sizeBytes: 0, reducedCount: 0 };
   let checkedBytes = 0;
   for (const page of pages) {
     job.beginPart(made.paths.length, pages.length);

@@ -11,7 +11,7 @@ interface MergeRequest {
   keepsProtection: boolean;
 }
 
-type MergeSource = OperationInput<'mergePdfs'>['sources'][number];
+type MergeSource = OperationInput<'joinSources'>['sources'][number];
 
 async function hand(job: Job, { filePath, name, needsPassword }: DocumentRecord): Promise<MergeSource> {
   const bytes = await job.uploadFile(filePath);
@@ -41,5 +41,5 @@ export async function mergeDocuments(
     sources.push({ ...source, dropProtection: !keepsProtection });
   }
   job.beginPart(1, 2);
-  return job.save([{ pdf: await job.run('mergePdfs', { sources }), name: name.trim(), source: 'merge' }]);
+  return job.save([{ pdf: await job.run('joinSources', { sources }), name: name.trim(), source: 'merge' }]);
 }

@@ -14,7 +14,7 @@ export async function markForDisposal(sql: Sql, paths: string[]): Promise<void> 
   await sql.run('INSERT OR IGNORE INTO disposals SELECT value FROM json_each(?)', [JSON.stringify(paths)]);
 }
 
-export async function unmarkForDisposal(sql: Sql, paths: string[]): Promise<void> {
+async function unmarkForDisposal(sql: Sql, paths: string[]): Promise<void> {
   await sql.run('DELETE FROM disposals WHERE path IN (SELECT value FROM json_each(?))', [JSON.stringify(paths)]);
 }
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
-const MIME_TYPES = {
+const PICKABLE_TYPES = {
   pdf: 'application/pdf',
   jpg: 'image/jpeg',
   png: 'image/png',
@@ -46,7 +46,7 @@ export async function chooseFiles(page, trigger, files) {
   await chooser.setFiles(
     Object.entries(files).map(([name, bytes]) => ({
       name,
-      mimeType: MIME_TYPES[name.split('.').pop().toLowerCase()] ?? 'application/octet-stream',
+      mimeType: PICKABLE_TYPES[name.split('.').pop().toLowerCase()] ?? 'application/octet-stream',
       buffer: Buffer.from(bytes),
     })),
   );

@@ -14,7 +14,12 @@ function findChromium() {
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   // With no graphics card, compositing through the emulated one takes more time than the app does.
-  args: ['--disable-gpu-compositing', '--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader', '--disable-quic'],
+  args: [
+    '--disable-gpu-compositing',
+    '--use-fake-device-for-media-stream',
+    '--enable-unsafe-swiftshader',
+    '--disable-quic',
+  ],
 };
 
 export const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, locale: 'en-US' };

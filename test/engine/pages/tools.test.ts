@@ -1,6 +1,6 @@
 import { PDFString } from 'pdf-lib';
 import { describe, expect, test } from 'vitest';
-import { mergePdfs, organizePdf, splitPdf } from '@/engine/pages/tools';
+import { joinSources, organizePdf, divideSource } from '@/engine/pages/tools';
 import { makeBook } from '../../support/make-book';
 import { encryptPdf, makePdf } from '../../support/make-pdf';
 import { holdsText, pagePixels, pageTexts, readPdf } from '../../support/read-pdf';
@@ -14,7 +14,7 @@ async function merge(...inputs) {
     name: `Input ${index + 1}`,
     ...(input.bytes ? input : { bytes: input }),
   }));
-  return (await mergePdfs({ sources })).bytes;
+  return (await joinSources({ sources })).bytes;
 }
 
 describe('merge', async () => {
@@ -117,7 +117,7 @@ describe('split', () => {
   test('each file has its own pages alone, and the input’s password', async () => {
     const password = 'secret12';
     const source = { bytes: encryptPdf(await makeBook(), { password }), password };
-    const saved = await splitPdf({ source, files: [[range(1, 2)], [range(2, 3)], [range(4), range(1)]] });
+    const saved = await divideSource({ source, files: [[range(1, 2)], [range(2, 3)], [range(4), range(1)]] });
     const held = saved.map(({ bytes }) => [1, 2, 3, 4].filter((page) => holdsText(bytes, `Leaf${page}x`, password)));
     expect(held.join(' ')).toBe('1,2 2,3 1,4');
     expect(pageTexts(saved[2].bytes, password)[0]).toContain('Leaf4xText');
@@ -126,13 +126,13 @@ describe('split', () => {
 
   test('the document’s attachments stay behind, where Organize keeps them', async () => {
     const source = { bytes: await makePdf({ pages: 2, change: attaching('Figures') }) };
-    const [extracted] = await splitPdf({ source, files: [[range(1)]] });
+    const [extracted] = await divideSource({ source, files: [[range(1)]] });
     expect(holdsText(extracted.bytes, 'Figures')).toBe(false);
     expect(holdsText((await organizePdf({ source, order: [{ page: 1 }] })).bytes, 'Figures')).toBe(true);
   });
 
   test('one wrong range refuses the whole split, however long it is', async () => {
-    const splitting = splitPdf({ source: { bytes: await makePdf() }, files: [[range(1)], [range(1, 1e12)]] });
+    const splitting = divideSource({ source: { bytes: await makePdf() }, files: [[range(1)], [range(1, 1e12)]] });
     await expect(splitting).rejects.toMatchObject({ code: 'invalidPages' });
   });
 });

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { organizePdf } from '@/engine/pages/tools';
 import { openPdf } from '@/engine/pdf/open';
 import { parsePdf } from '@/engine/pdf/parse';
-import { savePdf } from '@/engine/pdf/save';
+import { finishPdf } from '@/engine/pdf/save';
 import { withPdfium } from '@/engine/pdfium/document';
 import { drawPage } from '@/engine/render/draw-page';
 import { makeBook } from '../../support/make-book';
@@ -65,7 +65,7 @@ const CLEAN = written({});
 
 async function resave(file) {
   const { doc } = await openPdf({ bytes: bytesOf(file) });
-  return savePdf({ doc, protection: { password: PASSWORD, permissionFlags: -4 } });
+  return finishPdf({ doc, protection: { password: PASSWORD, permissionFlags: -4 } });
 }
 
 test.each([

@@ -2,12 +2,12 @@ import { PDFHexString, PDFName } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { findPasswordProblem, ratePassword } from '@/domain/passwords';
 import { inspectPdf } from '@/engine/pdf/inspect';
-import { protectPdf, unprotectPdf } from '@/engine/protect/protect';
+import { addProtection, removeProtection } from '@/engine/protect/protect';
 import { encryptPdf, makePdf } from '../../support/make-pdf';
 import { holdsText, pagePixels, pageTexts, readPdf } from '../../support/read-pdf';
 
 const ALL = { print: true, copy: true, edit: true };
-const protect = (bytes, password = 'secret12', allow = ALL) => protectPdf({ source: { bytes }, password, allow });
+const protect = (bytes, password = 'secret12', allow = ALL) => addProtection({ source: { bytes }, password, allow });
 
 test.each(['abcd', 'şifre-ÇĞİ', 'пароль для договора', 'x'.repeat(64), 'я'.repeat(63)])(
   'another reader opens the file with “%s”, and draws the same pixels',
@@ -56,11 +56,11 @@ test.each(['rc4-40', 'rc4-128', 'aes-128', 'aes-256'])(
   '%s protection is removed only with its password',
   async (method) => {
     const bytes = encryptPdf(await makePdf({ change: (doc) => doc.setTitle('Lease') }), { password: 'open', method });
-    await expect(unprotectPdf({ source: { bytes } })).rejects.toMatchObject({ code: 'passwordRequired' });
-    await expect(unprotectPdf({ source: { bytes, password: 'shut' } })).rejects.toMatchObject({
+    await expect(removeProtection({ source: { bytes } })).rejects.toMatchObject({ code: 'passwordRequired' });
+    await expect(removeProtection({ source: { bytes, password: 'shut' } })).rejects.toMatchObject({
       code: 'wrongPassword',
     });
-    const saved = await unprotectPdf({ source: { bytes, password: 'open' } });
+    const saved = await removeProtection({ source: { bytes, password: 'open' } });
     expect(pageTexts(saved.bytes)).toEqual(['Page 1']);
     expect(saved.facts).toMatchObject({ isEncrypted: false, title: 'Lease' });
   },

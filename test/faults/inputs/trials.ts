@@ -68,8 +68,8 @@ const pdf = {
       await engine.indexPages({ ...at, fromPage: at.page });
     }),
   'to images': (source) => eachPage(source, (at) => engine.pageToImage({ ...at, format: 'jpg', dpi: 36 })),
-  merge: async (source) => engine.mergePdfs({ sources: [await soundPdf(), { ...source, name: 'Input' }] }),
-  split: (source) => engine.splitPdf({ source, files: [[{ first: 1, last: 1 }]] }),
+  merge: async (source) => engine.joinSources({ sources: [await soundPdf(), { ...source, name: 'Input' }] }),
+  split: (source) => engine.divideSource({ source, files: [[{ first: 1, last: 1 }]] }),
   async organize(source) {
     const { pageCount } = await engine.inspectPdf({ source });
     return engine.organizePdf({ source, order: [{ page: pageCount, turn: 90 }, { page: 1 }, { page: 1 }] });
@@ -78,9 +78,9 @@ const pdf = {
     engine.writeMetadata({ source, ...(await engine.readMetadata({ source })), title: 'New' }),
   async protect(source) {
     const request = { password: 'another1', allow: { print: true, copy: false, edit: false } };
-    return { ...(await engine.protectPdf({ source, ...request })), ...request };
+    return { ...(await engine.addProtection({ source, ...request })), ...request };
   },
-  unprotect: (source) => engine.unprotectPdf({ source }),
+  unprotect: (source) => engine.removeProtection({ source }),
   watermark: (source) => engine.watermarkPdf({ source, content: { text: 'Copy', look: 'watermark' }, style: STYLE }),
   fill: (source) => fillAndSign(source, true),
   'fill and flatten': (source) => fillAndSign(source, false),

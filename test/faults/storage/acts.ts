@@ -46,7 +46,7 @@ export async function runTool(app, name, operation, options, destinationOf) {
 
 export function protect(app, name) {
   const options = { password: PASSWORD, allow: { print: true, copy: true, edit: true } };
-  return runTool(app, name, 'protectPdf', options, (replaces) => ({ replaces }));
+  return runTool(app, name, 'addProtection', options, (replaces) => ({ replaces }));
 }
 
 export const share = async (app, name) => shareDocuments(app, [await named(app, name)]);

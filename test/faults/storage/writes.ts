@@ -74,7 +74,7 @@ export const WRITES = {
   Split: {
     act(app) {
       const files = [1, 2, 3].map((page) => [{ first: page, last: page }]);
-      return runTool(app, 'Lease', 'splitPdf', { files }, (one, index) => asCopy(one, `part ${index + 1}`));
+      return runTool(app, 'Lease', 'divideSource', { files }, (one, index) => asCopy(one, `part ${index + 1}`));
     },
   },
   'To images': {

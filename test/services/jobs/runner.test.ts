@@ -14,7 +14,7 @@ async function setUp({ used = 0 } = {}) {
       terms: { meter: 'securityOps' },
       async work(job) {
         const source = { bytes: await job.uploadFile(record.filePath) };
-        const pdf = await job.run('protectPdf', { source, password, allow });
+        const pdf = await job.run('addProtection', { source, password, allow });
         await beforeSaving?.();
         return job.save([{ pdf, replaces: record }]);
       },

@@ -24,7 +24,7 @@ export function databaseText({ databaseFile }) {
 export function protect(runtime, record) {
   async function work(job) {
     const source = { bytes: await job.uploadFile(record.filePath) };
-    const pdf = await job.run('protectPdf', {
+    const pdf = await job.run('addProtection', {
       source,
       password: 'secret12',
       allow: { print: true, copy: true, edit: true },

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { showFailure } from '@/components/overlay/Toast';
 import type { PickedFile } from '@/domain/routes';
 import { describeFailure } from '@/services/formats';
-import { MIME_TYPES, pickFiles, pickPhotos } from '@/services/pickers';
+import { PICKABLE_TYPES, askForFiles, pickPhotos } from '@/services/pickers';
 import type { ImageList } from '../hooks/use-image-list';
 
 /** The two pickers, and the files that the latest pick left out. */
@@ -29,7 +29,7 @@ export function AddImages({ list }: { list: ImageList }): ReactNode {
           look="raised"
           icon="folder"
           label={t('images.addFiles')}
-          onPress={() => addFrom(pickFiles(MIME_TYPES.image, { multiple: true }))}
+          onPress={() => addFrom(askForFiles(PICKABLE_TYPES.image, { multiple: true }))}
         />
       </Pickers>
       {list.refusals.length > 0 && <Notice tone="danger" text={list.refusals.map(describeFailure).join('\n')} />}

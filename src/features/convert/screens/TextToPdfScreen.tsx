@@ -14,7 +14,7 @@ import type { Job } from '@/services/jobs/job';
 import { useConsent } from '@/services/jobs/use-consent';
 import { useJob } from '@/services/jobs/use-job';
 import type { ScreenProps } from '@/services/navigation';
-import { MIME_TYPES, pickFiles } from '@/services/pickers';
+import { PICKABLE_TYPES, askForFiles } from '@/services/pickers';
 import { usePreferences } from '@/services/preferences';
 import { MissingCharactersDialog } from '../components/MissingCharactersDialog';
 import { PageSizeSetting } from '../components/PageSizeSetting';
@@ -75,7 +75,7 @@ export function TextToPdfScreen({ route }: ScreenProps<'textToPdf'>): ReactNode 
             label={t('text.openFile')}
             // A file would take the place of what was typed.
             disabled={hasText}
-            onPress={() => pickFiles(MIME_TYPES.text).then(([picked]) => choose(picked), showFailure)}
+            onPress={() => askForFiles(PICKABLE_TYPES.text).then(([picked]) => choose(picked), showFailure)}
           />
         </Card>
       )}

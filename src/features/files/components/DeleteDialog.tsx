@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/overlay/Dialog';
 import { showFailure, showToast } from '@/components/overlay/Toast';
 import type { DocumentRecord } from '@/domain/document';
-import { RETENTION_DAYS } from '@/domain/retention';
+import { DAYS_KEPT } from '@/domain/retention';
 import { useRuntime } from '@/services/runtime-context';
 
 interface DeleteDialogProps {
@@ -28,7 +28,7 @@ export function DeleteDialog({ documents, onConfirmed, onCancel }: DeleteDialogP
           ? t('deletion.titleNamed', { name: documents[0].name })
           : t('deletion.title', { count: documents.length })
       }
-      message={t('deletion.message', { count: RETENTION_DAYS })}
+      message={t('deletion.message', { count: DAYS_KEPT })}
       confirm={{ label: t('common:delete'), look: 'danger', onPress: confirm }}
       onCancel={onCancel}
     />

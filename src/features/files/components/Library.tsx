@@ -9,7 +9,7 @@ import type { Selection } from '../hooks/use-selection';
 import { useShownFiles, type ShownFiles } from '../hooks/use-shown-files';
 import { Bento } from './Bento';
 import { DocumentActions } from './DocumentActions';
-import { FileItem } from './FileItem';
+import { LibraryEntry } from './LibraryEntry';
 import { FileList } from './FileList';
 import { Folding } from './Folding';
 import { SkeletonRows } from './SkeletonRows';
@@ -53,7 +53,7 @@ export function Library({ query, importer, selection: { chosen, toggle } }: Libr
         chips={<SortChips favourites={isSearching ? undefined : favourites} />}
         whenEmpty={<NothingShown shown={shown} filter={isSearching ? 'search' : starFilter} />}
         renderHit={(hit) => (
-          <FileItem
+          <LibraryEntry
             {...hit}
             query={query}
             isTile={isGrid}

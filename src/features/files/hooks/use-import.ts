@@ -8,7 +8,7 @@ import type { Tally } from '@/services/archive/restore';
 import { importFiles, sortByKind, type SortedFiles } from '@/services/documents/import-files';
 import { refusalOf } from '@/services/documents/import-pdfs';
 import { useJob, type JobControl } from '@/services/jobs/use-job';
-import { MIME_TYPES, pickFiles } from '@/services/pickers';
+import { PICKABLE_TYPES, askForFiles } from '@/services/pickers';
 import { useRuntime } from '@/services/runtime-context';
 import { SIGNATURES_KEY } from '@/services/signatures/queries';
 import { useConversions, type Conversions } from './use-conversions';
@@ -23,7 +23,7 @@ export interface Importer {
   pick(): void;
 }
 
-const IMPORTED_TYPES = [...Object.values(MIME_TYPES).flat(), 'application/zip', 'application/x-zip-compressed'];
+const IMPORTED_TYPES = [...Object.values(PICKABLE_TYPES).flat(), 'application/zip', 'application/x-zip-compressed'];
 
 export function useImport(): Importer {
   const { t } = useTranslation('files');
@@ -56,7 +56,7 @@ export function useImport(): Importer {
   }
 
   async function pickAndImport(): Promise<void> {
-    const picked = await pickFiles(IMPORTED_TYPES, { multiple: true });
+    const picked = await askForFiles(IMPORTED_TYPES, { multiple: true });
     if (picked.length === 0) return;
     setRefusals([]);
     const sorted = await sortByKind(runtime.files, picked);

@@ -44,7 +44,7 @@ export function SplitTool({ document }: DocumentToolProps): ReactNode {
     setHasTried(true);
     if (files.length === 0) return;
     void control.start(async (job, source) => {
-      const pdfs = await job.run('splitPdf', { source, files });
+      const pdfs = await job.run('divideSource', { source, files });
       return job.save(pdfs.map((pdf, index) => ({ pdf, ...destinationOf(files[index]) })));
     });
   }

@@ -35,7 +35,7 @@ export function ProtectTool({ document }: DocumentToolProps): ReactNode {
     setHasTried(true);
     if (problem || repeated !== password) return;
     void control.start(async (job, source) => {
-      const pdf = await job.run('protectPdf', { source, password, allow });
+      const pdf = await job.run('addProtection', { source, password, allow });
       return job.save([{ pdf, ...(keepsOriginal ? asCopy : inPlaceOf)(record, t('copyLabel')) }]);
     });
   }

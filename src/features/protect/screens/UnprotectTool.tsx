@@ -25,7 +25,7 @@ export function UnprotectTool({ document, wasUnlockedHere }: DocumentToolProps):
     setIsWrong(!isRight);
     if (!isRight) return;
     void control.start(async (job, source) => {
-      const pdf = await job.run('unprotectPdf', { source });
+      const pdf = await job.run('removeProtection', { source });
       return job.save([{ pdf, ...inPlaceOf(record, t('remove.copyLabel')) }]);
     });
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showFailure } from '@/components/overlay/Toast';
 import type { Scan, ScanMode, ScanPage } from '@/domain/scan';
-import { formatDate } from '@/services/formats';
+import { formatDay } from '@/services/formats';
 import { usePreferences } from '@/services/preferences';
 import { useRuntime } from '@/services/runtime-context';
 import type { Finish } from '@/services/scans/darkroom';
@@ -39,7 +39,7 @@ export function useFinish(): Finish {
   const { t } = useTranslation('scanner');
   const pageSize = usePreferences(({ defaultPageSize }) => defaultPageSize);
   const purpose = useStore(useRuntime().scanner.state, (scan) => scan.purpose);
-  const [today] = useState(() => formatDate(new Date()));
+  const [today] = useState(() => formatDay(new Date()));
   return useMemo(() => {
     const recipient = purpose?.recipient ? t('purpose.onlyFor', { recipient: purpose.recipient }) : '';
     return { pageSize, purposeLines: purpose ? [recipient, purpose.reason, today].filter(Boolean) : [] };

@@ -6,7 +6,7 @@ import { showToast } from '@/components/overlay/Toast';
 import { DAILY_QUOTA } from '@/domain/access';
 import { useIsPro } from '@/services/access/hooks';
 import { usePurchases } from '@/services/access/use-purchases';
-import { formatDate } from '@/services/formats';
+import { formatDay } from '@/services/formats';
 import { useRoutes } from '@/services/navigation';
 import { useRuntime } from '@/services/runtime-context';
 import { Group, LinkRow } from './Group';
@@ -17,7 +17,7 @@ function Status(): ReactNode {
   const expiresAt = useStore(access.state, ({ entitlement }) => entitlement?.expiresAt);
   if (!useIsPro()) return <Notice tone="muted" text={quotaCheck ? t('pro.freeLimits', DAILY_QUOTA) : t('pro.free')} />;
   return (
-    <Notice tone="good" text={expiresAt ? t('pro.activeUntil', { date: formatDate(expiresAt) }) : t('pro.active')} />
+    <Notice tone="good" text={expiresAt ? t('pro.activeUntil', { date: formatDay(expiresAt) }) : t('pro.active')} />
   );
 }
 

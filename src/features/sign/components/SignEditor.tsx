@@ -9,7 +9,7 @@ import { TAB_GUTTER } from '@/constants/theme';
 import type { Point, Rect } from '@/domain/geometry';
 import { TICK } from '@/domain/placement';
 import type { OpenDocument } from '@/services/documents/open-documents';
-import { describeFailure, formatDate } from '@/services/formats';
+import { describeFailure, formatDay } from '@/services/formats';
 import { spotsOn, type FieldSpot } from '../field-controls';
 import { spotInView, WHOLE_PAGE } from '../first-rects';
 import { useAdding } from '../hooks/use-adding';
@@ -97,7 +97,7 @@ export function SignEditor({ document, page, placements, form }: SignEditorProps
       <AddBar
         signature={() => askForSignature(nextSpot())}
         text={() => askForText(t('add.text'), '', (text) => text && addText(text, nextSpot()))}
-        date={() => addText(formatDate(new Date()), nextSpot())}
+        date={() => addText(formatDay(new Date()), nextSpot())}
         tick={() => addText(TICK, nextSpot())}
         fields={hasFields ? () => setListsFields(true) : undefined}
       />

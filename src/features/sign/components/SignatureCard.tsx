@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import { Dialog } from '@/components/overlay/Dialog';
 import { showFailure } from '@/components/overlay/Toast';
 import { Card } from '@/components/Surfaces';
-import { formatDate } from '@/services/formats';
+import { formatDay } from '@/services/formats';
 import { useSignatureChange, type ShownSignature } from '@/services/signatures/queries';
 import { removeSignature } from '@/services/signatures/store';
 import { SignaturePicture } from './SignaturePicture';
@@ -27,7 +27,7 @@ export function SignatureCard({ signature, number }: { signature: ShownSignature
       <SignaturePicture uri={signature.uri} label={t('list.item', { number })} />
       <View style={[layout.row, styles.footer]}>
         <Label type="caption" color="muted" style={layout.fill}>
-          {t('list.drawnOn', { date: formatDate(signature.createdAt) })}
+          {t('list.drawnOn', { date: formatDay(signature.createdAt) })}
         </Label>
         <IconButton
           icon="trash-2"

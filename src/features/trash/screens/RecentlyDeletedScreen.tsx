@@ -13,7 +13,7 @@ import { showFailure, showToast } from '@/components/overlay/Toast';
 import { Screen } from '@/components/Screen';
 import { GUTTER } from '@/constants/theme';
 import type { DocumentRecord } from '@/domain/document';
-import { daysLeft, RETENTION_DAYS } from '@/domain/retention';
+import { daysLeft, DAYS_KEPT } from '@/domain/retention';
 import { useTrashedDocuments } from '@/services/library/queries';
 import { useRuntime } from '@/services/runtime-context';
 import { TrashedRow } from '../components/TrashedRow';
@@ -64,7 +64,7 @@ function TrashedList({ documents, listedAt }: { documents: DocumentRecord[]; lis
             onErase={() => setDoomed([item])}
           />
         )}
-        ListHeaderComponent={<Notice icon="clock" text={t('retention', { count: RETENTION_DAYS })} />}
+        ListHeaderComponent={<Notice icon="clock" text={t('retention', { count: DAYS_KEPT })} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
@@ -87,9 +87,7 @@ export function RecentlyDeletedScreen(): ReactNode {
     <Screen>
       <BackHeader title={t('title')} caption={count ? t('common:documentCount', { count }) : undefined} />
       {isLoadingError && <FailureState title={t('common:cannotStart')} onRetry={refetch} />}
-      {count === 0 && (
-        <EmptyState icon="trash-2" title={t('empty')} message={t('retention', { count: RETENTION_DAYS })} />
-      )}
+      {count === 0 && <EmptyState icon="trash-2" title={t('empty')} message={t('retention', { count: DAYS_KEPT })} />}
       {documents && count !== 0 && <TrashedList documents={documents} listedAt={new Date(dataUpdatedAt)} />}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { usePalette } from '@/components/palette';
 import { toFailure } from '@/domain/errors';
 import { describeFailure } from '@/services/formats';
-import { MIME_TYPES, pickFiles, pickPhotos } from '@/services/pickers';
+import { PICKABLE_TYPES, askForFiles, pickPhotos } from '@/services/pickers';
 import type { LogoChoice } from '../hooks/use-logo';
 
 export function LogoPicker({ logo, isReading, error, choose }: LogoChoice): ReactNode {
@@ -29,7 +29,7 @@ export function LogoPicker({ logo, isReading, error, choose }: LogoChoice): Reac
           look="raised"
           icon="folder"
           label={t('logo.fromFiles')}
-          onPress={() => choose(() => pickFiles(MIME_TYPES.image))}
+          onPress={() => choose(() => askForFiles(PICKABLE_TYPES.image))}
         />
       </ButtonRow>
     </>

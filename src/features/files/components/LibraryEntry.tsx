@@ -20,7 +20,7 @@ interface FileItemProps extends SearchHit {
   onActions(document: DocumentRecord): void;
 }
 
-export const FileItem = memo(function FileItem(props: FileItemProps): ReactNode {
+export const LibraryEntry = memo(function LibraryEntry(props: FileItemProps): ReactNode {
   const { document, page, snippet, query, isTile, isChosen, onToggle, onActions } = props;
   const { t } = useTranslation('files');
   const routes = useRoutes();
