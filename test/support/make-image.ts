@@ -26,7 +26,7 @@ export const SHOWN_QUARTERS = {
 export const quarterAt = (x, y) => (x < 0.5 ? 0 : 1) + (y < 0.5 ? 0 : 2);
 
 /** `colorAt` takes fractions of the width and height. */
-export function makePixmap({ width = 96, height = 64, colorAt = (x, y) => QUARTERS[quarterAt(x, y)] } = {}) {
+function makePixmap({ width = 96, height = 64, colorAt = (x, y) => QUARTERS[quarterAt(x, y)] } = {}) {
   const pixmap = new mupdf.Pixmap(DeviceRGB, [0, 0, width, height], false);
   const pixels = pixmap.getPixels();
   for (let at = 0; at < width * height; at++) {

@@ -27,7 +27,7 @@ export function databaseFileAt(path) {
 }
 
 /** A new folder, which lasts as long as the test. */
-export function temporaryFolder() {
+function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'quirelock-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return folder;

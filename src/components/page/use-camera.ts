@@ -60,7 +60,7 @@ function useKeptPlace({ bounds, read, jumpTo }: CameraRig): void {
   const earlier = useRef(bounds);
   useLayoutEffect(() => {
     if (earlier.current === bounds) return;
-    const growth = bounds.content.height / earlier.current.content.height;
+    const growth = bounds.content.width / earlier.current.content.width;
     earlier.current = bounds;
     const { x, y, zoom } = read();
     jumpTo({ x: x * growth, y: y * growth, zoom });

@@ -1,3 +1,3 @@
 export { drawPageForScreen } from './screen';
-export { closeSession, openSession } from './sessions';
+export { closeSession, measurePages, openSession } from './sessions';
 export { warmUpDrawing } from './warm-up';

@@ -10,9 +10,9 @@ const NO_FILTER = 0;
 const GREY = { pixelBytes: 1, colorType: 0 } as const;
 const COLOR = { pixelBytes: 3, colorType: 2 } as const;
 
-/** Dense black text stays within this many bytes. A photograph passes it within its first rows. */
-function budgetFor(pixelCount: number): number {
-  return 48_000 + Math.floor(pixelCount * 0.4);
+/** Dense text stays within this many bytes. A photograph passes it within its first rows. */
+function budgetFor(rawBytes: number): number {
+  return 48_000 + Math.floor(rawBytes * 0.4);
 }
 
 function uint32(...values: number[]): Uint8Array {
@@ -58,11 +58,11 @@ function isGrey(pixels: Int32Array): boolean {
 export function encodePaperPng({ data, width, height }: Pixels): Uint8Array | null {
   const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
   const { pixelBytes, colorType } = isGrey(pixels) ? GREY : COLOR;
-  const deflater = new RunDeflater(new Uint8Array(budgetFor(pixels.length) + CLOSING_BYTES), pixelBytes);
+  const deflater = new RunDeflater(new Uint8Array(budgetFor(pixels.length * pixelBytes) + CLOSING_BYTES), pixelBytes);
   let adler = 1;
   for (let end = width; end <= pixels.length; end += width) {
     adler = addRow(deflater, pixels.subarray(end - width, end), pixelBytes, adler);
-    if (deflater.length > budgetFor(end)) return null;
+    if (deflater.length > budgetFor(end * pixelBytes)) return null;
   }
   return joinBytes([
     SIGNATURE,

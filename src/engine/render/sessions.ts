@@ -8,6 +8,7 @@ import type { PdfSource } from '../types';
 /** A document that stays open in one worker, for drawing and reading its pages. */
 export interface Session {
   sessionId: number;
+  pageCount: number;
   /** In points, as displayed: cropped and turned. */
   pageSizes: Size[];
 }
@@ -18,6 +19,8 @@ interface SessionState {
   keptPage?: { page: number; handle: number };
   reopening?: Promise<void>;
 }
+
+const MEASURED_AT_ONCE = 500;
 
 const sessions = new Map<number, SessionState>();
 
@@ -48,13 +51,31 @@ export function displayedPageSize({ api, handle }: PdfiumDocument, page: number)
   });
 }
 
-export async function openSession({ source }: { source: PdfSource }): Promise<Session> {
+function sizesOf(document: PdfiumDocument, fromPage: number, count: number): Size[] {
+  const length = Math.min(count, document.pageCount - fromPage + 1);
+  return Array.from({ length }, (_, index) => displayedPageSize(document, fromPage + index));
+}
+
+/** Measuring 500 pages takes as long as drawing one, so `sizedPages` can leave the later ones to `measurePages`. */
+export async function openSession({
+  source,
+  sizedPages = Infinity,
+}: {
+  source: PdfSource;
+  sizedPages?: number;
+}): Promise<Session> {
   const document = await openInPdfium(source);
-  const pageSizes = Array.from({ length: document.pageCount }, (_, index) => displayedPageSize(document, index + 1));
+  const pageSizes = sizesOf(document, 1, sizedPages);
   // Random, so that an id from before a restart finds no other document.
   const [sessionId] = crypto.getRandomValues(new Uint32Array(1));
   sessions.set(sessionId, { source, document });
-  return { sessionId, pageSizes };
+  return { sessionId, pageCount: document.pageCount, pageSizes };
+}
+
+/** The next batch of sizes. It is small, since the worker that measures also draws. */
+export async function measurePages({ sessionId, fromPage }: { sessionId: number; fromPage: number }): Promise<Size[]> {
+  await recoveryOf(sessionId);
+  return sizesOf(documentOf(sessionId), fromPage, MEASURED_AT_ONCE);
 }
 
 function closeKeptPage(state: SessionState): void {

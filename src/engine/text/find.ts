@@ -1,8 +1,7 @@
 import { clamp, type Rect } from '@/domain/geometry';
 import { findRanges } from '@/domain/phrase';
-import type { PdfiumDocument } from '../pdfium/document';
 import { boxAround, turnBox, type Box } from './boxes';
-import { readCharacters, type Character, type PageCharacters } from './characters';
+import type { Character, PageCharacters } from './characters';
 import { groupBy } from './lists';
 import { inReadingOrder } from './reading-order';
 import { runsByDirection, spaceBetween, toRuns, type Run } from './runs';
@@ -62,6 +61,10 @@ function toDisplayedRect(box: Box, { cropBox, rotation }: SearchablePage): Rect 
   return { x: across(left), y: down(top), width: across(right) - across(left), height: down(bottom) - down(top) };
 }
 
+/**
+ * One list of rects for each match, as fractions of the displayed page.
+ * A match that is cropped out of sight is listed too, and its rects have no area.
+ */
 export function findMatches(page: SearchablePage, phrase: string): Rect[][] {
   const matches = matchesIn(page.asRead, phrase);
   const found = new Set(matches.flat());
@@ -69,12 +72,4 @@ export function findMatches(page: SearchablePage, phrase: string): Rect[][] {
   return [...matches, ...others].map((match) =>
     toRuns(match).map(({ characters }) => toDisplayedRect(boxAround(characters), page)),
   );
-}
-
-/**
- * One list of rects for each match, as fractions of the displayed page.
- * A match that is cropped out of sight is listed too, and its rects have no area.
- */
-export function findInPage(document: PdfiumDocument, page: number, phrase: string): Rect[][] {
-  return findMatches(toSearchablePage(readCharacters(document, page)), phrase);
 }

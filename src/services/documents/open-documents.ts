@@ -1,5 +1,6 @@
 import type { DocumentRecord } from '@/domain/document';
 import { AppError } from '@/domain/errors';
+import type { Size } from '@/domain/geometry';
 import { ignore } from '@/domain/ignore';
 import { once } from '@/domain/once';
 import type { Remote } from '@/engine/host/protocol';
@@ -8,15 +9,19 @@ import type { PdfSource } from '@/engine/types';
 import type { Engine } from '../engine/client';
 import type { Library } from '../library/library';
 import type { PagePictures } from '../rendering/page-pictures';
+import { guessSizes, SIZED_AT_OPENING } from './page-sizes';
 
 /** A document whose bytes are in the engine. It holds the password, so it never goes in a route, a key or a store. */
-export interface OpenDocument extends Session {
+export interface OpenDocument extends Omit<Session, 'pageCount'> {
   record: DocumentRecord;
   source: Remote<PdfSource>;
 }
 
 export interface DocumentLease {
+  /** Past its first pages, the sizes are a guess. */
   document: OpenDocument;
+  /** The same with every size right: the very same object, if the guess was. */
+  measure(): Promise<OpenDocument>;
   /** The bytes and the password are forgotten when the last lease is released. */
   release(): void;
 }
@@ -27,7 +32,7 @@ export interface OpenDocuments {
 }
 
 interface Entry {
-  opening: Promise<Omit<OpenDocument, 'record'>>;
+  opening: Promise<Omit<OpenDocument, 'record'> & { trueSizes(): Promise<Size[]> }>;
   leases: number;
 }
 
@@ -44,9 +49,9 @@ export function createOpenDocuments(
     try {
       // A rebuilt record of a locked file learns its facts at the first unlock.
       if (record.pageCount === 0) await library.correctFacts(record.id, await engine.run('inspectPdf', { source }));
-      const session = await engine.run('openSession', { source });
+      const session = await engine.run('openSession', { source, sizedPages: SIZED_AT_OPENING });
       pictures.admit(session.sessionId, source);
-      return { source, ...session };
+      return { source, sessionId: session.sessionId, ...guessSizes(engine, session) };
     } catch (error) {
       engine.release(source.bytes);
       throw error;
@@ -59,7 +64,7 @@ export function createOpenDocuments(
       const entry = entries.get(key) ?? { opening: open(record, password), leases: 0 };
       entries.set(key, entry);
       entry.leases++;
-      const opened = await entry.opening.catch((error: unknown) => {
+      const { trueSizes, ...opened } = await entry.opening.catch((error: unknown) => {
         entries.delete(key);
         throw error;
       });
@@ -71,7 +76,10 @@ export function createOpenDocuments(
         pictures.forget(opened.sessionId);
         engine.run('closeSession', { sessionId: opened.sessionId }).catch(ignore);
       });
-      return { document: { ...opened, record: current ?? record }, release };
+      const document = { ...opened, record: current ?? record };
+      const measure = (): Promise<OpenDocument> =>
+        trueSizes().then((pageSizes) => (pageSizes === document.pageSizes ? document : { ...document, pageSizes }));
+      return { document, measure, release };
     },
   };
 }

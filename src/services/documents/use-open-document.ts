@@ -15,14 +15,18 @@ export type Opening =
 
 const LOADING: Opening = { phase: 'loading' };
 
-/** Keeps a document open while the screen is mounted. It opens again for a new revision or a restarted engine. */
-export function useOpenDocument(record: DocumentRecord): Opening {
+/**
+ * Keeps a document open while the screen is mounted. It opens again for a new revision or a restarted engine.
+ * A screen that `startsAtTop` gets it before its later pages are measured.
+ */
+export function useOpenDocument(record: DocumentRecord, { startsAtTop = false } = {}): Opening {
   const { engine, openDocuments } = useRuntime();
   const life = useStore(engine.lives, (state) => state.life);
   const { filePath } = record;
   const knownPassword = useRef<string>(undefined);
   const [latest, setLatest] = useState({ filePath, opening: LOADING });
   const acquire = useEffectEvent((password?: string) => openDocuments.acquire(record, password));
+  const showsEarly = useEffectEvent(() => startsAtTop && latest.opening.phase !== 'open');
 
   useEffect(() => {
     let isCurrent = true;
@@ -32,9 +36,10 @@ export function useOpenDocument(record: DocumentRecord): Opening {
     async function unlock(password?: string): Promise<boolean> {
       try {
         lease = acquire(password);
-        const { document } = await lease;
+        const { document, measure } = await lease;
         knownPassword.current = document.source.password;
-        show({ phase: 'open', document });
+        if (showsEarly()) show({ phase: 'open', document });
+        show({ phase: 'open', document: await measure() });
         return true;
       } catch (error) {
         const isLocked = hasCode(error, 'passwordRequired', 'wrongPassword');

@@ -82,7 +82,7 @@ export function createLanes(engine: DrawingEngine, onNewLane: () => void): Lanes
   }
 
   async function join(extras: Extras, { run }: EngineWorker, source: Remote<PdfSource>): Promise<void> {
-    const { sessionId } = await run('openSession', { source });
+    const { sessionId } = await run('openSession', { source, sizedPages: 0 });
     extras.lanes.push({
       load: 0,
       // Tiles stay with the worker that has their page loaded.

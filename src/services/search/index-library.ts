@@ -22,7 +22,7 @@ async function readEntry(
   signal?: AbortSignal,
 ): Promise<void> {
   const bytes = await engine.uploadFile(entry.filePath, { signal });
-  const opening = withinTime(STEP_MILLISECONDS, worker.run('openSession', { source: { bytes } }));
+  const opening = withinTime(STEP_MILLISECONDS, worker.run('openSession', { source: { bytes }, sizedPages: 0 }));
   const { sessionId } = await opening.finally(() => engine.release(bytes));
   let fromPage: number | null = entry.nextPage;
   while (fromPage !== null) {

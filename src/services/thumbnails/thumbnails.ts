@@ -42,7 +42,10 @@ export function createThumbnails({ files, engine, library, jobs }: Runtime): Fin
     const bytes = await engine.uploadFile(filePath, { signal });
     try {
       const { run } = (worker ??= engine.startWorker());
-      const { sessionId, pageSizes } = await withinTime(PATIENCE_MS, run('openSession', { source: { bytes } }));
+      const { sessionId, pageSizes } = await withinTime(
+        PATIENCE_MS,
+        run('openSession', { source: { bytes }, sizedPages: 1 }),
+      );
       const [{ width, height }] = pageSizes;
       const widthPx = Math.ceil(Math.min(MAX_PX.width, (MAX_PX.height * width) / height));
       const dataUri = await withinTime(PATIENCE_MS, run('drawPageForScreen', { sessionId, page: 1, widthPx }));

@@ -2,12 +2,14 @@ import { degrees } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { withPdfium } from '@/engine/pdfium/document';
 import { closeSession, openSession } from '@/engine/render/sessions';
-import { findInPage } from '@/engine/text/find';
+import { readCharacters } from '@/engine/text/characters';
+import { findMatches, toSearchablePage } from '@/engine/text/find';
 import { findInPages } from '@/engine/text/search';
 import { readPdf } from '../../support/read-pdf';
 import { column, linesPdf, textPdf } from '../../support/text-pdf';
 
-const find = (bytes, phrase) => withPdfium({ bytes }, (document) => findInPage(document, 1, phrase));
+const find = (bytes, phrase) =>
+  withPdfium({ bytes }, (document) => findMatches(toSearchablePage(readCharacters(document, 1)), phrase));
 
 test.each([0, 90, 180, 270])('marks a match where another reader does, on a cropped page turned %i°', async (turn) => {
   const bytes = await textPdf([column(['Some words and a needle in them'], { x: 120, size: 18 })], (doc) => {

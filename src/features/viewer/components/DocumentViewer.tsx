@@ -13,7 +13,7 @@ import { TitleBar } from './TitleBar';
 
 /** Holds the page and the search, so that they outlast a tool's replacing the file. */
 export function DocumentViewer({ record, params }: { record: DocumentRecord; params: Routes['viewer'] }): ReactNode {
-  const opening = useOpenDocument(record);
+  const opening = useOpenDocument(record, { startsAtTop: (params.page ?? record.lastPage) === 1 && !params.find });
   const isOpen = opening.phase === 'open';
   const pageCount = isOpen ? opening.document.pageSizes.length : record.pageCount;
   const [wantedPage, setPage] = useState(params.page ?? record.lastPage);
