@@ -28,40 +28,32 @@ function lengthCode(length: number): number {
   return code + ((excess % 2 ** extraCount) << (COUNT_BITS + (code & 31))) + extraCount;
 }
 
+const ONE_BYTE_BACK = huffman(0, 5);
 const LITERALS = Int32Array.from({ length: 256 }, (_, byte) => symbolCode(byte));
 const LENGTHS = Int32Array.from({ length: MAX_COPY - MIN_COPY + 1 }, (_, excess) => lengthCode(excess + MIN_COPY));
 
-/** Deflates runs of equal pixels, without the search for matches that makes a general compressor slow. */
+/** Deflates runs of equal bytes, without the search for matches that makes a general compressor slow. */
 export class RunDeflater {
   length = 0;
   private pending = 0;
   private pendingCount = 0;
   private readonly output: Uint8Array;
-  private readonly pixelBytes: number;
-  private readonly onePixelBack: number;
 
-  constructor(output: Uint8Array, pixelBytes: 1 | 3) {
+  constructor(output: Uint8Array) {
     this.output = output;
-    this.pixelBytes = pixelBytes;
-    this.onePixelBack = huffman(pixelBytes - 1, 5);
     this.write(LAST_BLOCK_FIXED);
   }
 
-  /** `pixel` holds its first byte lowest. */
-  addRun(pixel: number, count: number): void {
-    for (let byte = 0; byte < this.pixelBytes; byte++) this.write(LITERALS[(pixel >> (8 * byte)) & 0xff]);
-    let remaining = (count - 1) * this.pixelBytes;
+  addRun(byte: number, count: number): void {
+    this.write(LITERALS[byte]);
+    let remaining = count - 1;
     while (remaining >= MIN_COPY) {
       const length = Math.min(remaining, MAX_COPY);
       this.write(LENGTHS[length - MIN_COPY]);
-      this.write(this.onePixelBack);
+      this.write(ONE_BYTE_BACK);
       remaining -= length;
     }
-    for (; remaining > 0; remaining--) this.addByte(pixel & 0xff);
-  }
-
-  addByte(byte: number): void {
-    this.write(LITERALS[byte]);
+    for (; remaining > 0; remaining--) this.write(LITERALS[byte]);
   }
 
   finish(): Uint8Array {
