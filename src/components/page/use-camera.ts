@@ -60,7 +60,9 @@ function useKeptPlace({ bounds, read, jumpTo }: CameraRig): void {
   const earlier = useRef(bounds);
   useLayoutEffect(() => {
     if (earlier.current === bounds) return;
-    const growth = bounds.content.width / earlier.current.content.width;
+    const { width, height } = earlier.current.content;
+    // At the same width, only pages further down have been measured anew.
+    const growth = bounds.content.width === width ? 1 : bounds.content.height / height;
     earlier.current = bounds;
     const { x, y, zoom } = read();
     jumpTo({ x: x * growth, y: y * growth, zoom });
