@@ -1,45 +1,61 @@
-import { larger, type Planes } from './planes';
+import { larger } from '../images/morphology';
+import { firstOf, pairOf, secondOf, type Pair } from './pairs';
+import type { Planes } from './planes';
 
-/** Each pixel's Sobel gradient, from whichever plane changes most there. A sharp step of 1% gives 40. */
-export interface Gradients {
-  across: Int16Array;
-  down: Int16Array;
-  /** The squared length. */
-  energy: Int32Array;
-}
+/** Each pixel's Sobel gradient as a pair, across and down, from the plane that changes most. A step of 1% gives 40. */
+export type Gradients = Int32Array;
 
 /** Thin dark marks are faded to 5%, not erased: on a white desk a hairline of shadow is all that outlines a sheet. */
 const FADED_INK = 50;
 
-function keepStronger({ across, down, energy }: Gradients, plane: Int16Array, width: number): void {
-  let leftSum = 0;
-  let middleSum = 0;
-  let leftRise = 0;
-  let middleRise = 0;
-  for (let i = width, end = plane.length - width - 1; i < end; i++) {
-    const above = plane[i + 1 - width];
-    const below = plane[i + 1 + width];
-    const rightSum = above + 2 * plane[i + 1] + below;
-    const dx = (rightSum - leftSum) | 0;
-    const dy = (leftRise + 2 * middleRise + below - above) | 0;
-    const squared = (Math.imul(dx, dx) + Math.imul(dy, dy)) | 0;
-    if (squared > energy[i]) {
-      energy[i] = squared;
-      across[i] = dx;
-      down[i] = dy;
-    }
-    leftSum = middleSum;
-    middleSum = rightSum;
-    leftRise = middleRise;
-    middleRise = below - above;
-  }
+function withFadedInk({ light, paper }: Planes): Int16Array {
+  const faded = new Int16Array(light.length);
+  for (let i = 0; i < faded.length; i++) faded[i] = larger(light[i], paper[i] - FADED_INK);
+  return faded;
 }
 
-export function toGradients({ width, light, paper, red, blue }: Planes): Gradients {
-  const { length } = light;
-  const faded = new Int16Array(length);
-  for (let i = 0; i < length; i++) faded[i] = larger(light[i], paper[i] - FADED_INK);
-  const gradients = { across: new Int16Array(length), down: new Int16Array(length), energy: new Int32Array(length) };
-  for (const plane of [faded, red, blue]) keepStronger(gradients, plane, width);
+const energyOf = (across: number, down: number): number => (Math.imul(across, across) + Math.imul(down, down)) | 0;
+
+/** `a < b ? ifLess : otherwise`, with no branch. */
+const choose = (a: number, b: number, ifLess: Pair, otherwise: Pair): Pair =>
+  otherwise ^ ((otherwise ^ ifLess) & ((a - b) >> 31));
+
+function strongest(across: number, down: number, hueAcross: Pair, hueDown: Pair): Pair {
+  const light = energyOf(across, down);
+  const red = energyOf(firstOf(hueAcross), firstOf(hueDown));
+  const blue = energyOf(secondOf(hueAcross), secondOf(hueDown));
+  const lightOrRed = choose(light, red, pairOf(firstOf(hueAcross), firstOf(hueDown)), pairOf(across, down));
+  return choose(larger(light, red), blue, pairOf(secondOf(hueAcross), secondOf(hueDown)), lightOrRed);
+}
+
+export function toGradients(planes: Planes): Gradients {
+  const { width, hue } = planes;
+  const light = withFadedInk(planes);
+  const gradients = new Int32Array(light.length);
+  // Each column's weighted sum and its rise serve three pixels in turn.
+  let [leftSum, middleSum, leftRise, middleRise] = [0, 0, 0, 0];
+  let [leftHueSum, middleHueSum, leftHueRise, middleHueRise] = [0, 0, 0, 0];
+  for (let right = width + 1, end = light.length - width; right < end; right++) {
+    const above = (right - width) | 0;
+    const below = (right + width) | 0;
+    const sum = (light[above] + (light[right] << 1) + light[below]) | 0;
+    const rise = (light[below] - light[above]) | 0;
+    const hueSum = (hue[above] + (hue[right] << 1) + hue[below]) | 0;
+    const hueRise = (hue[below] - hue[above]) | 0;
+    gradients[right - 1] = strongest(
+      (sum - leftSum) | 0,
+      (leftRise + (middleRise << 1) + rise) | 0,
+      (hueSum - leftHueSum) | 0,
+      (leftHueRise + (middleHueRise << 1) + hueRise) | 0,
+    );
+    leftSum = middleSum;
+    middleSum = sum;
+    leftRise = middleRise;
+    middleRise = rise;
+    leftHueSum = middleHueSum;
+    middleHueSum = hueSum;
+    leftHueRise = middleHueRise;
+    middleHueRise = hueRise;
+  }
   return gradients;
 }

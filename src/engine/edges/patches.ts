@@ -1,5 +1,6 @@
 import { clamp } from '@/domain/geometry';
-import { larger, type Planes } from './planes';
+import { larger } from '../images/morphology';
+import type { Planes } from './planes';
 
 /** What one small square of the photo looks like. */
 export interface Patch {

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/geometry';
+import { larger, withoutMarks } from '../images/morphology';
 import type { Pixels } from '../types';
+import { firstOf, pairOf, secondOf } from './pairs';
 
 /**
  * A small copy of the photo. Values are logarithms, with 10 for each 1% of brightness, so that an edge is as strong
@@ -9,9 +11,11 @@ export interface Planes extends Size {
   light: Int16Array;
   /** `light` with the print taken out. */
   paper: Int16Array;
-  red: Int16Array;
-  blue: Int16Array;
+  /** Pairs of redness and blueness. */
+  hue: Int32Array;
 }
+
+type Colours = Omit<Planes, 'paper'>;
 
 /** More pixels than this find no more documents. */
 const WORK_AREA = 320 * 240;
@@ -28,74 +32,48 @@ const LOG_OF_SUM = Int16Array.from({ length: 9 * 256 }, (_, sumOfNine) => 1000 *
 const spreadOver = (length: number, count: number): Int32Array =>
   new Int32Array(count).map((_, i) => ((i + 0.5) * length) / count);
 
-/** Adds each three pixels to two sums: one holds their red and blue, the other their green. */
-function addRow(sums: Int32Array, row: Int32Array, columns: Int32Array): void {
-  for (let i = 0, column = 0; i < sums.length; i += 2, column += 3) {
-    const a = row[columns[column]];
-    const b = row[columns[column + 1]];
-    const c = row[columns[column + 2]];
-    sums[i] += (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff);
-    sums[i + 1] += (a & 0xff00) + (b & 0xff00) + (c & 0xff00);
+/** Averages 3 × 3 of the photo's pixels for each of its own, so a large photo takes little longer than a small one. */
+function shrinkRow(source: Int32Array, rows: Int32Array, columns: Int32Array, small: Colours, y: number): void {
+  const { width, light, hue } = small;
+  const logs = LOG_OF_SUM;
+  const top = rows[3 * y];
+  const middle = rows[3 * y + 1];
+  const bottom = rows[3 * y + 2];
+  for (let column = 0, i = y * width; column < columns.length; i++) {
+    // One sum holds red and blue, and the other green.
+    let redAndBlue = 0;
+    let green = 0;
+    for (const end = column + 3; column < end; column++) {
+      const x = columns[column];
+      const a = source[top + x];
+      const b = source[middle + x];
+      const c = source[bottom + x];
+      redAndBlue = (redAndBlue + (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff)) | 0;
+      green = (green + (a & 0xff00) + (b & 0xff00) + (c & 0xff00)) | 0;
+    }
+    const r = redAndBlue & 0xffff;
+    const g = green >> 8;
+    const b = redAndBlue >> 16;
+    light[i] = logs[(r + 2 * g + b) >> 2];
+    hue[i] = Math.imul(HUE_GAIN, pairOf(logs[r] - logs[g], logs[b] - logs[(r + g) >> 1]));
   }
 }
 
-/** Averages 3 × 3 of the photo's pixels for each of its own, so a large photo takes little longer than a small one. */
-function shrink(photo: Pixels): Omit<Planes, 'paper'> {
+function shrink(photo: Pixels): Colours {
   const scale = Math.max(1, Math.sqrt((photo.width * photo.height) / WORK_AREA));
-  const width = Math.ceil(photo.width / scale);
-  const height = Math.ceil(photo.height / scale);
+  const width = Math.ceil(photo.width / scale) | 0;
+  const height = Math.ceil(photo.height / scale) | 0;
   const columns = spreadOver(photo.width, 3 * width);
   const rows = spreadOver(photo.height, 3 * height).map((y) => y * photo.width);
   const source = new Int32Array(photo.data.buffer, photo.data.byteOffset, photo.width * photo.height);
-  const [light, red, blue] = [0, 1, 2].map(() => new Int16Array(width * height));
-  const sums = new Int32Array(2 * width);
-  for (let y = 0; y < height; y++) {
-    sums.fill(0);
-    for (let row = 3 * y; row < 3 * y + 3; row++) addRow(sums, source.subarray(rows[row]), columns);
-    for (let x = 0, i = y * width; x < width; x++, i++) {
-      const r = sums[2 * x] & 0xffff;
-      const g = sums[2 * x + 1] >> 8;
-      const b = sums[2 * x] >> 16;
-      light[i] = LOG_OF_SUM[(r + 2 * g + b) >> 2];
-      red[i] = HUE_GAIN * (LOG_OF_SUM[r] - LOG_OF_SUM[g]);
-      blue[i] = HUE_GAIN * (LOG_OF_SUM[b] - LOG_OF_SUM[(r + g) >> 1]);
-    }
-  }
-  return { width, height, light, red, blue };
-}
-
-/** Math.max without its branch, which noise makes the processor mispredict. */
-export function larger(a: number, b: number): number {
-  return (a - ((a - b) & ((a - b) >> 31))) | 0;
-}
-
-/** The largest of each five values that lie `stride` apart, times `sign`. */
-function largestOfFive(values: Int16Array, stride: number, sign: number): Int16Array {
-  const result = new Int16Array(values.length);
-  const { length } = values;
-  for (let start = 0; start < stride; start++) {
-    // The largest of the last one, two, three and four values that the window has taken in.
-    let ofOne = values[start + stride];
-    let ofTwo = larger(ofOne, values[start]);
-    let ofThree = ofTwo;
-    let ofFour = ofTwo;
-    for (let i = start, ahead = start + 2 * stride; i < length; i += stride, ahead += stride) {
-      const value = ahead < length ? values[ahead] : ofOne;
-      result[i] = Math.imul(sign, larger(ofFour, value));
-      ofFour = larger(ofThree, value);
-      ofThree = larger(ofTwo, value);
-      ofTwo = larger(ofOne, value);
-      ofOne = value;
-    }
-  }
-  return result;
+  const small = { width, height, light: new Int16Array(width * height), hue: new Int32Array(width * height) };
+  for (let y = 0; y < height; y++) shrinkRow(source, rows, columns, small, y);
+  return small;
 }
 
 export function toPlanes(photo: Pixels): Planes {
-  const { width, height, light, red, blue } = shrink(photo);
-  // Done twice, this is a morphological closing: dark strokes under five pixels wide go, and edges stay in place.
-  const dilateAndNegate = (values: Int16Array): Int16Array => largestOfFive(largestOfFive(values, 1, 1), width, -1);
-  return { width, height, light, red, blue, paper: dilateAndNegate(dilateAndNegate(light)) };
+  const { width, height, light, hue } = shrink(photo);
+  return { width, height, light, hue, paper: withoutMarks(light, { width, height }) };
 }
 
 export const isInFrame = ({ width, height }: Planes, x: number, y: number): boolean =>
@@ -109,6 +87,7 @@ export function indexAt({ width, height }: Planes, x: number, y: number): number
 }
 
 /** How unlike two pixels are, print aside. */
-export function contrast({ paper, red, blue }: Planes, i: number, j: number): number {
-  return Math.abs(paper[i] - paper[j]) + Math.abs(red[i] - red[j]) + Math.abs(blue[i] - blue[j]);
+export function contrast({ paper, hue }: Planes, i: number, j: number): number {
+  const change = (hue[i] - hue[j]) | 0;
+  return Math.abs(paper[i] - paper[j]) + Math.abs(firstOf(change)) + Math.abs(secondOf(change));
 }

@@ -2,6 +2,7 @@ import { clamp } from '@/domain/geometry';
 import { pointOn } from './line-fit';
 import { saturate } from './measures';
 import type { Side } from './outlines';
+import { firstOf, secondOf } from './pairs';
 import { patchAt } from './patches';
 import { contrast, FLANK, indexAt, isInFrame } from './planes';
 import type { Survey } from './survey';
@@ -40,7 +41,7 @@ const BEYOND_EDGE = 11;
 const PLAIN = { blue: 50, colour: 60, light: 100, otherPaper: 200 };
 
 function readFlanks({ planes, patches }: Survey, { track: { line }, from, to }: Side): Flanks {
-  const { paper, light, red, blue } = planes;
+  const { paper, light, hue } = planes;
   const inX = from < to ? -line.dy : line.dy;
   const inY = from < to ? line.dx : -line.dx;
   const sums = { count: 0, light: 0, red: 0, blue: 0, clarity: 0, bluer: 0, ink: 0, bare: 0 };
@@ -49,12 +50,13 @@ function readFlanks({ planes, patches }: Survey, { track: { line }, from, to }: 
     if (!isInFrame(planes, x, y)) continue;
     const inside = indexAt(planes, x + FLANK * inX, y + FLANK * inY);
     const outside = indexAt(planes, x - FLANK * inX, y - FLANK * inY);
+    const tint = (hue[inside] - hue[outside]) | 0;
     sums.count++;
     sums.light += paper[inside] - paper[outside];
-    sums.red += red[inside] - red[outside];
-    sums.blue += blue[inside] - blue[outside];
+    sums.red += firstOf(tint);
+    sums.blue += secondOf(tint);
     sums.clarity += clarityOf(contrast(planes, inside, outside));
-    sums.bluer += clamp((blue[inside] - blue[outside]) / PLAIN.blue, -1, 1);
+    sums.bluer += clamp(secondOf(tint) / PLAIN.blue, -1, 1);
     sums.ink += Math.min(1, (paper[inside] - light[inside]) / PLAIN.light);
     sums.bare += patchAt(patches, x - BEYOND_EDGE * inX, y - BEYOND_EDGE * inY).bare;
   }

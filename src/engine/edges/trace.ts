@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
 import type { Gradients } from './gradients';
+import { dot, firstOf, secondOf, squaredLength } from './pairs';
 
 /** A trace starts at a step of 1.2% and goes on down to 0.8%. Noise is as strong, but keeps no direction. */
 const START_GRADIENT = 48;
@@ -15,21 +16,18 @@ const START_SPACING = 8;
 const TRIED = 1;
 export const TRACED = 2;
 
-interface Field extends Size, Gradients {
+interface Field extends Size {
+  gradients: Gradients;
   marks: Uint8Array;
 }
 
 /** Follows the crest of the gradient from `start`, one way, and adds its pixels to `path`. */
-function follow(
-  { width, height, across, down, energy, marks }: Field,
-  start: number,
-  way: 1 | -1,
-  path: number[],
-): void {
+function follow({ width, height, gradients, marks }: Field, start: number, way: 1 | -1, path: number[]): void {
   let x = start % width;
   let y = (start - x) / width;
-  let normalX = (way * across[start]) / Math.sqrt(energy[start]);
-  let normalY = (way * down[start]) / Math.sqrt(energy[start]);
+  const length = way * Math.sqrt(squaredLength(gradients[start]));
+  let normalX = firstOf(gradients[start]) / length;
+  let normalY = secondOf(gradients[start]) / length;
   for (let steps = 0, gap = 0; steps < MAX_STEPS && gap <= MAX_GAP; steps++) {
     x -= normalY;
     y += normalX;
@@ -39,14 +37,14 @@ function follow(
     let crest = 0;
     let shift = 0;
     for (let offset = -1; offset <= 1; offset++) {
-      const slope = Math.abs(across[ahead + offset * sideways] * normalX + down[ahead + offset * sideways] * normalY);
+      const slope = Math.abs(dot(gradients[ahead + offset * sideways], normalX, normalY));
       if (slope <= crest) continue;
       crest = slope;
       shift = offset;
     }
     const i = ahead + shift * sideways;
     if (marks[i] === TRACED) return;
-    const turn = (down[i] * normalX - across[i] * normalY) / (across[i] * normalX + down[i] * normalY);
+    const turn = dot(gradients[i], -normalY, normalX) / dot(gradients[i], normalX, normalY);
     gap = crest < KEEP_GRADIENT || Math.abs(turn) > MAX_TURN ? gap + 1 : 0;
     // A start that leads nowhere is noise, and is given up sooner than an edge that is under way.
     if (gap > 1 && path.length < 4) return;
@@ -64,19 +62,17 @@ function follow(
   }
 }
 
-function canStart({ width, across, down, energy, marks }: Field, i: number): boolean {
-  if (energy[i] < START_GRADIENT * START_GRADIENT || marks[i]) return false;
-  const sideways = Math.abs(across[i]) > Math.abs(down[i]) ? 1 : width;
-  return energy[i] >= energy[i - sideways] && energy[i] >= energy[i + sideways];
+function canStart({ width, gradients, marks }: Field, i: number): boolean {
+  const energy = squaredLength(gradients[i]);
+  if (energy < START_GRADIENT * START_GRADIENT || marks[i]) return false;
+  const sideways = Math.abs(firstOf(gradients[i])) > Math.abs(secondOf(gradients[i])) ? 1 : width;
+  return energy >= squaredLength(gradients[i - sideways]) && energy >= squaredLength(gradients[i + sideways]);
 }
 
 /** Smooth edges, each as its pixels in order. `marks` holds TRACED at those pixels. */
-export function traceEdges(
-  { width, height }: Size,
-  { across, down, energy }: Gradients,
-): { traces: number[][]; marks: Uint8Array } {
+export function traceEdges({ width, height }: Size, gradients: Gradients): { traces: number[][]; marks: Uint8Array } {
   const marks = new Uint8Array(width * height);
-  const field = { width, height, across, down, energy, marks };
+  const field = { width, height, gradients, marks };
   const traces: number[][] = [];
   for (let y = 2; y < height - 2; y++) {
     for (let x = 2; x < width - 2; x += y % START_SPACING ? START_SPACING : 1) {

@@ -1,5 +1,6 @@
 import { clamp, type Size } from '@/domain/geometry';
 import { pointOn, type Line } from './line-fit';
+import { dot } from './pairs';
 import { BESIDE, patchAt } from './patches';
 import { contrast, FLANK, indexAt, isInFrame } from './planes';
 import type { Survey } from './survey';
@@ -7,12 +8,12 @@ import { TRACED } from './trace';
 
 /** A line with running totals of the evidence along it, so that any stretch is judged by a subtraction. */
 export interface Track {
-  /** Starts at station 0, outside the photo. */
+  /** Starts at station 0, where it enters the photo. */
   line: Line;
   /** One of the photo's own four borders, which stand in for sides that are out of the frame. */
   isFrame: boolean;
   lastStation: number;
-  totals: Float32Array;
+  totals: number[];
 }
 
 /** What is counted at each station. All but `lighter` run from 0 to 1. */
@@ -54,23 +55,28 @@ const HAIRLINE_SUPPORT = 0.7;
 export const clarityOf = (step: number): number => Math.sqrt(Math.min(1, step / CLEAR_CONTRAST));
 
 /** The distance in pixels to the nearest traced edge that runs along the line, or -1. */
-function offsetOfEdge({ planes, gradients: { across, down }, marks }: Survey, { dx, dy }: Line, pixel: number): number {
+function offsetOfEdge({ planes, gradients, marks }: Survey, { dx, dy }: Line, pixel: number): number {
   const sideways = Math.abs(dx) > Math.abs(dy) ? planes.width : 1;
   for (let tries = 1; tries < 2 * STRAIGHTNESS_BY_OFFSET.length; tries++) {
     const offset = tries >> 1;
     const i = tries & 1 ? pixel + offset * sideways : pixel - offset * sideways;
     if (i < 0 || i >= marks.length || marks[i] !== TRACED) continue;
-    if (Math.abs(across[i] * dx + down[i] * dy) < MAX_SLANT * Math.abs(down[i] * dx - across[i] * dy)) return offset;
+    if (Math.abs(dot(gradients[i], dx, dy)) < MAX_SLANT * Math.abs(dot(gradients[i], -dy, dx))) return offset;
   }
   return -1;
 }
 
-function measureStation(survey: Survey, { line, totals }: Track, at: number, x: number, y: number): void {
+/** Adds a station at the end of `totals`. */
+function addStation(survey: Survey, { line, isFrame, totals }: Track, x: number, y: number): void {
   const { planes, patches } = survey;
   const { dx, dy } = line;
+  const at = totals.length;
+  for (let i = at - TALLIES; i < at; i++) totals.push(totals[i]);
+  totals[at + TALLY.seen]++;
+  if (isFrame) return;
   const right = indexAt(planes, x - FLANK * dy, y + FLANK * dx);
   const left = indexAt(planes, x + FLANK * dy, y - FLANK * dx);
-  totals[at + TALLY.lighter] = clamp((planes.paper[right] - planes.paper[left]) / SURELY_LIGHTER, -1, 1);
+  totals[at + TALLY.lighter] += clamp((planes.paper[right] - planes.paper[left]) / SURELY_LIGHTER, -1, 1);
   const offset = offsetOfEdge(survey, line, indexAt(planes, x, y));
   if (offset < 0) return;
   const step = contrast(planes, right, left);
@@ -81,29 +87,26 @@ function measureStation(survey: Survey, { line, totals }: Track, at: number, x: 
   );
   // Amid print, a hairline is more likely a rule or a row of letters.
   const asHairline = HAIRLINE_SUPPORT * (1 - 0.6 * print);
-  totals[at + TALLY.traced] = 1;
-  totals[at + TALLY.straight] = STRAIGHTNESS_BY_OFFSET[offset];
-  totals[at + TALLY.support] = (0.6 + 0.4 * STRAIGHTNESS_BY_OFFSET[offset]) * (clarity + (1 - clarity) * asHairline);
-  totals[at + TALLY.bold] = Math.min(1, step / CLEAR_CONTRAST);
+  totals[at + TALLY.traced]++;
+  totals[at + TALLY.straight] += STRAIGHTNESS_BY_OFFSET[offset];
+  totals[at + TALLY.support] += (0.6 + 0.4 * STRAIGHTNESS_BY_OFFSET[offset]) * (clarity + (1 - clarity) * asHairline);
+  totals[at + TALLY.bold] += Math.min(1, step / CLEAR_CONTRAST);
 }
 
 function toTrack(survey: Survey, through: Line, isFrame: boolean): Track {
-  const { width, height } = survey.planes;
+  const { planes } = survey;
   const { dx, dy } = through;
-  // Long enough to reach corners that lie outside the photo.
-  const length = 1.5 * Math.hypot(width, height);
-  const lastStation = Math.ceil(length / STATION_SPACING);
-  const start = pointOn(through, (width / 2 - through.x) * dx + (height / 2 - through.y) * dy - length / 2);
-  const totals = new Float32Array((lastStation + 1) * TALLIES);
-  const track = { line: { x: start.x, y: start.y, dx, dy }, isFrame, lastStation, totals };
-  for (let station = 1; station <= lastStation; station++) {
-    const x = start.x + (station - 0.5) * STATION_SPACING * dx;
-    const y = start.y + (station - 0.5) * STATION_SPACING * dy;
-    if (!isInFrame(survey.planes, x, y)) continue;
-    totals[station * TALLIES + TALLY.seen] = 1;
-    if (!isFrame) measureStation(survey, track, station * TALLIES, x, y);
+  const reach = 0.75 * Math.hypot(planes.width, planes.height);
+  const start = pointOn(through, (planes.width / 2 - through.x) * dx + (planes.height / 2 - through.y) * dy - reach);
+  const line = { x: start.x, y: start.y, dx, dy };
+  const track = { line, isFrame, lastStation: 0, totals: new Array<number>(TALLIES).fill(0) };
+  for (let along = STATION_SPACING / 2; along < 2 * reach; along += STATION_SPACING) {
+    const x = start.x + along * dx;
+    const y = start.y + along * dy;
+    if (!isInFrame(planes, x, y)) continue;
+    if (track.lastStation++ === 0) Object.assign(line, pointOn(line, along - STATION_SPACING / 2));
+    addStation(survey, track, x, y);
   }
-  for (let i = TALLIES; i < totals.length; i++) totals[i] += totals[i - TALLIES];
   return track;
 }
 

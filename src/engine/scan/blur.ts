@@ -15,7 +15,8 @@ const MAX_IMBALANCE = 40;
 /** The mean share of an edge's contrast that its steepest pixel takes, along one direction. */
 function steepnessAlong(photo: Pixels, probes: Int32Array, step: number): { edges: number; steepness: number } {
   let [edges, steepness, weight] = [0, 0, 0];
-  for (const start of probes) {
+  for (let probe = 0; probe < probes.length; probe++) {
+    const start = probes[probe];
     if (start + SPAN * step >= photo.data.length) continue;
     let previous = lumaAt(photo, start);
     if (Math.abs(lumaAt(photo, start + SPAN * step) - previous) < MIN_CONTRAST) continue;

@@ -1,8 +1,9 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { clamp, type Quad } from '@/domain/geometry';
+import { withoutMarks } from '../images/morphology';
 import type { Pixels } from '../types';
 import { lumaAt, offsetsUnder } from './flatten';
-import { soften, withoutMarks } from './grid';
+import { soften } from './grid';
 
 /** Cells about the size of a short word. */
 const SIDE = 48;
@@ -17,12 +18,12 @@ const SLOPE = { noise: 4, cap: 6 };
 export function fingerprintOf(photo: Pixels, corners: Quad): string {
   const fine = SIDE * SAMPLES_ACROSS_CELL;
   const offsets = offsetsUnder(photo, corners, { width: fine, height: fine });
-  const sums = new Float32Array(SIDE * SIDE).fill(1);
+  const sums = new Int16Array(SIDE * SIDE).fill(1);
   for (let y = 0, sample = 0; y < fine; y++) {
     const row = Math.floor(y / SAMPLES_ACROSS_CELL) * SIDE;
     for (let x = 0; x < fine; x++) sums[row + Math.floor(x / SAMPLES_ACROSS_CELL)] += lumaAt(photo, offsets[sample++]);
   }
-  const darkness = withoutMarks(sums, GRID, 2).map((paper, cell) => 1 - sums[cell] / paper);
+  const darkness = Float32Array.from(withoutMarks(sums, GRID), (paper, cell) => 1 - sums[cell] / paper);
   return toBase64(Uint8Array.from(soften(darkness, GRID), (share) => clamp(share * LEVELS_PER_DARKNESS, 0, 255)));
 }
 

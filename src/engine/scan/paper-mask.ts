@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
-import { spread, type Plane } from './grid';
+import { spreadLargest } from '../images/morphology';
+import type { Plane } from './grid';
 
 // Shadows and printed areas are both darker than lit paper. But a shadow has a soft edge, or else reaches in from
 // outside the sheet, while print has a sharp edge and paper all round it.
@@ -23,7 +24,7 @@ interface Region {
 const SHARP_BEND = 0.07;
 const NOISE_LEVELS = 3;
 const MARGIN = 0.03;
-const RIM = { width: 4, minLevel: 0.96 };
+const MIN_RIM_LEVEL = 0.96;
 const MIN_REGION_SHARE = 0.003;
 const SHADOW = { minMarginShare: 0.01, minBrightness: 0.3, maxTint: 0.25 };
 /** Whitening an area that bears light print would erase the print. */
@@ -31,28 +32,38 @@ const MAX_LIGHT_PRINT = 0.005;
 /** A gap in a region is judged `depth` cells in, past its thickened edge. */
 const LIGHT_PRINT = { contrast: 1.15, depth: 5 };
 
-function sharpEdges({ channels, width, height }: Ground): Plane {
-  const edges = new Float32Array(width * height);
+function sharpEdges({ channels, width, height }: Ground): Uint8Array {
+  const edges = new Uint8Array(width * height);
   for (const plane of channels) {
     for (let y = 1; y < height - 1; y++) {
       for (let at = y * width + 1, end = at + width - 2; at < end; at++) {
         const across = Math.abs(plane[at - 1] + plane[at + 1] - 2 * plane[at]);
         const down = Math.abs(plane[at - width] + plane[at + width] - 2 * plane[at]);
-        if (Math.max(across, down) > plane[at] * SHARP_BEND + NOISE_LEVELS) edges[at] = 1;
+        if (Math.max(across, down) <= plane[at] * SHARP_BEND + NOISE_LEVELS) continue;
+        // Thickened, so that no region leaks through a small gap.
+        for (let near = at - width; near <= at + width; near += width)
+          edges[near - 1] = edges[near] = edges[near + 1] = 1;
       }
     }
   }
-  // Thickened, so that no region leaks through a small gap.
-  return spread(edges, { width, height }, 1);
+  return edges;
 }
 
 export function isInMargin(at: number, { width, height }: Size): boolean {
   return Math.max(Math.abs(((at % width) + 0.5) / width - 0.5), Math.abs(at / width / height - 0.5)) > 0.5 - MARGIN;
 }
 
+function meanOver(cells: Int32Array, plane: Plane): number {
+  let sum = 0;
+  for (let k = 0; k < cells.length; k++) sum += plane[cells[k]];
+  return sum / cells.length;
+}
+
 function describe(cells: Int32Array, ground: Ground): Region {
-  const color = ground.channels.map((plane) => cells.reduce((sum, at) => sum + plane[at], 0) / cells.length);
-  const marginShare = cells.filter((at) => isInMargin(at, ground)).length / (ground.width * ground.height * 4 * MARGIN);
+  const color = ground.channels.map((plane) => meanOver(cells, plane));
+  let inMargin = 0;
+  for (let k = 0; k < cells.length; k++) if (isInMargin(cells[k], ground)) inMargin++;
+  const marginShare = inMargin / (ground.width * ground.height * 4 * MARGIN);
   return { cells, color, brightness: (color[0] + color[1] + color[2]) / 3, marginShare, lightPrint: 0 };
 }
 
@@ -114,8 +125,13 @@ function isInOtherLight(region: Region, main: Region): boolean {
 function withRims(mask: Plane, ground: Ground): Plane {
   const [red, green, blue] = ground.channels;
   const level = (at: number): number => red[at] + green[at] + blue[at];
-  const paperLevels = mask.map((isPaper, at) => (isPaper ? level(at) : Infinity));
-  return spread(paperLevels, ground, RIM.width, -1).map((darkest, at) => Number(level(at) >= darkest * RIM.minLevel));
+  // Negated, so that the darkest paper within four cells is the largest.
+  const nearby = new Int16Array(mask.length).fill(-0x7fff);
+  for (let at = 0; at < mask.length; at++) if (mask[at]) nearby[at] = -Math.round(level(at));
+  const darkest = spreadLargest(spreadLargest(nearby, ground, 1), ground, -1);
+  const widened = new Float32Array(mask.length);
+  for (let at = 0; at < mask.length; at++) if (level(at) >= darkest[at] * MIN_RIM_LEVEL) widened[at] = 1;
+  return widened;
 }
 
 /** 1 for each cell that shows bare paper, in whatever light, and 0 for the rest. */
