@@ -35,7 +35,6 @@ const spreadOver = (length: number, count: number): Int32Array =>
 /** Averages 3 × 3 of the photo's pixels for each of its own, so a large photo takes little longer than a small one. */
 function shrinkRow(source: Int32Array, rows: Int32Array, columns: Int32Array, small: Colours, y: number): void {
   const { width, light, hue } = small;
-  const logs = LOG_OF_SUM;
   const top = rows[3 * y];
   const middle = rows[3 * y + 1];
   const bottom = rows[3 * y + 2];
@@ -45,17 +44,17 @@ function shrinkRow(source: Int32Array, rows: Int32Array, columns: Int32Array, sm
     let green = 0;
     for (const end = column + 3; column < end; column++) {
       const x = columns[column];
-      const a = source[top + x];
-      const b = source[middle + x];
-      const c = source[bottom + x];
+      const a = source[(top + x) | 0];
+      const b = source[(middle + x) | 0];
+      const c = source[(bottom + x) | 0];
       redAndBlue = (redAndBlue + (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff)) | 0;
       green = (green + (a & 0xff00) + (b & 0xff00) + (c & 0xff00)) | 0;
     }
-    const r = redAndBlue & 0xffff;
-    const g = green >> 8;
-    const b = redAndBlue >> 16;
-    light[i] = logs[(r + 2 * g + b) >> 2];
-    hue[i] = Math.imul(HUE_GAIN, pairOf(logs[r] - logs[g], logs[b] - logs[(r + g) >> 1]));
+    const r = LOG_OF_SUM[redAndBlue & 0xffff];
+    const g = LOG_OF_SUM[green >> 8];
+    const b = LOG_OF_SUM[redAndBlue >> 16];
+    light[i] = (r + 2 * g + b) >> 2;
+    hue[i] = Math.imul(HUE_GAIN, pairOf(r - g, b - ((r + g) >> 1)));
   }
 }
 

@@ -13,7 +13,7 @@ interface Section {
 }
 
 /** A side's offsets inwards, in steps: at its first corner, at its second, and at its middle. */
-type Curve = [start: number, end: number, middle: number];
+type Curve = Record<'start' | 'end' | 'middle', number>;
 
 const SECTIONS = 48;
 /** Steps in a pixel of the working size, and steps searched to each side of the rough line. */
@@ -23,6 +23,13 @@ const REACH = 18;
 const MIN_IN_VIEW = 0.6;
 /** In grey levels. Where paper and desk match, this tips the choice to the paper's side of its hairline shadow. */
 const LIGHTER_INSIDE = 4;
+/** Each grid of curves is searched around the best of the one before. */
+const GRIDS = [
+  { moves: [-12, -8, -4, 0, 4, 8, 12], stride: 3 },
+  { moves: [-2, 0, 2], stride: 1 },
+  { moves: [-1, 0, 1], stride: 1 },
+  { moves: [-0.4, 0, 0.4], stride: 1 },
+];
 
 function cutAcross(
   { data, width, height }: Pixels,
@@ -59,10 +66,11 @@ function toResponses(sections: Section[]): number[][] {
   });
 }
 
-function strengthOf([start, end, middle]: Curve, sections: Section[], responses: number[][]): number {
+/** Counts every `stride`th section. */
+function strengthOf({ start, end, middle }: Curve, sections: Section[], responses: number[][], stride: number): number {
   const bow = 4 * middle - 2 * (start + end);
   let strength = 0;
-  for (let k = 0; k < sections.length; k++) {
+  for (let k = stride >> 1; k < sections.length; k += stride) {
     const { along } = sections[k];
     const step = REACH + start + (end - start + bow * (1 - along)) * along;
     if (step < 0 || step >= 2 * REACH) continue;
@@ -72,23 +80,17 @@ function strengthOf([start, end, middle]: Curve, sections: Section[], responses:
   return strength;
 }
 
-/** Searches a grid of curves, then finer grids around the best. */
 function bestCurve(sections: Section[]): Curve {
   const responses = toResponses(sections);
-  let best: Curve = [0, 0, 0];
-  let strongest = strengthOf(best, sections, responses);
-  for (const moves of [
-    [-12, -8, -4, 0, 4, 8, 12],
-    [-2, 0, 2],
-    [-1, 0, 1],
-    [-0.4, 0, 0.4],
-  ]) {
-    const [start, end, middle] = best;
+  let best: Curve = { start: 0, end: 0, middle: 0 };
+  for (const { moves, stride } of GRIDS) {
+    const { start, end, middle } = best;
+    let strongest = strengthOf(best, sections, responses, stride);
     for (const atStart of moves) {
       for (const atEnd of moves) {
         for (const atMiddle of moves) {
-          const curve: Curve = [start + atStart, end + atEnd, middle + atMiddle / 2];
-          const strength = strengthOf(curve, sections, responses);
+          const curve = { start: start + atStart, end: end + atEnd, middle: middle + atMiddle / 2 };
+          const strength = strengthOf(curve, sections, responses, stride);
           if (strength > strongest) [best, strongest] = [curve, strength];
         }
       }
@@ -106,7 +108,7 @@ function snapSide(photo: Pixels, from: Point, to: Point, stepSize: number): Line
     return colours ? [{ along, colours }] : [];
   });
   if (sections.length < MIN_IN_VIEW * SECTIONS) return line;
-  const [start, end] = bestCurve(sections);
+  const { start, end } = bestCurve(sections);
   return lineThrough(pointOn(line, 0, start * stepSize), pointOn(line, length, end * stepSize));
 }
 
