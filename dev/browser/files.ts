@@ -24,6 +24,8 @@ function folderRange(path: string): IDBKeyRange {
 let lastPicked: { uri: string; blob: Promise<Blob> } | undefined;
 
 export async function readBlob(location: string): Promise<Blob> {
+  // The camera's photos. Fetching one would take ten times as long.
+  if (location.startsWith('data:')) return new Blob([fromBase64(location.slice(location.indexOf(',') + 1))]);
   if (isUri(location)) {
     if (lastPicked?.uri !== location)
       lastPicked = { uri: location, blob: fetch(location).then((reply) => reply.blob()) };

@@ -1,6 +1,7 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { createBirpc } from 'birpc';
 import { failingAs } from '@/domain/errors';
-import type { Imaging } from '@/services/contracts/imaging';
+import type { Imaging, Photo } from '@/services/contracts/imaging';
 import { readBlob } from './files';
 import type { ImagingWorker } from './imaging-worker';
 
@@ -29,7 +30,10 @@ async function startWorker(): Promise<ImagingWorker> {
   return { shrinkPhoto, drawPage };
 }
 
-const read = (location: string): Promise<Blob> => failingAs('fileMissing', () => readBlob(location));
+async function read(photo: Photo): Promise<Blob> {
+  if (typeof photo !== 'string') return new Blob([fromBase64(photo.base64)]);
+  return failingAs('fileMissing', () => readBlob(photo));
+}
 
 export const imaging: Imaging = {
   startThread() {

@@ -1,4 +1,5 @@
 import { BLUE, findInk, GREEN, RED } from '../support/ink';
+import { readImage, withExif } from '../support/make-image';
 import { asJpeg, photograph, placedImages, printed, shaken } from '../support/printed-photos';
 import { pagePixels, readPdf } from '../support/read-pdf';
 import { button, chooseFiles, field, heading, launch, openTab, openTool, share } from './support/app';
@@ -132,6 +133,43 @@ test('auto-capture takes each page once, even if it is shown again', async ({ pa
   await expect(page.getByText('Already scanned')).toBeVisible();
   await button(page, 'Review (2)').click();
   await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('the shutter shows the cropped page over the viewfinder for a moment', async ({ page, showCamera }) => {
+  await launch(page, BY_HAND);
+  await showCamera(await sheet('green'));
+  await openScanner(page);
+  await expect(page.getByRole('img', { name: 'Edges found' })).toBeVisible();
+  // It comes and goes between two of a locator's looks.
+  const shown = await page.evaluateHandle(() => ({
+    uri: new Promise((resolve) =>
+      document.addEventListener(
+        'load',
+        ({ target }) => target.alt === 'The page just taken' && resolve(target.src),
+        true,
+      ),
+    ),
+  }));
+  await shutter(page).click();
+
+  const glimpse = readImage(Buffer.from((await shown.evaluate(({ uri }) => uri)).split(',')[1], 'base64'));
+  expect(glimpse.height / glimpse.width).toBeCloseTo(842 / 595, 1);
+  expect(findInk(glimpse, GREEN).x / glimpse.width).toBeCloseTo(0.15, 1);
+  await expect(page.getByAltText('Page 1')).toBeVisible();
+  await expect(page.getByAltText('The page just taken')).toBeHidden();
+});
+
+test('a photo that is stored on its side is cropped and saved upright', async ({ page }) => {
+  await launch(page, BY_HAND);
+  await openScanner(page);
+  const lying = await sheet('red', { width: 2000, height: 1500, turn: -Math.PI / 2 });
+  await chooseFiles(page, button(page, 'Photos'), { 'lying.jpg': withExif(asJpeg(lying), { orientation: 6 }) });
+  await expect(heading(page, 'Page 1 of 1')).toBeVisible();
+
+  const saved = pagePixels((await saveAndShare(page)).bytes);
+  expect([saved.width, saved.height]).toEqual([595, 842]);
+  const { x, y } = findInk(saved, RED);
+  expect(Math.hypot(x - 89.25, y - 89.25)).toBeLessThan(4);
 });
 
 test('the review retakes, deletes, reorders, turns, filters and crops pages', async ({ page }) => {

@@ -47,10 +47,13 @@ export interface PageRecipe {
   encoding: Encoding;
 }
 
-/** `photo` is the location of an image file. A call gives null if the file cannot be decoded. */
+/** The location of an image file, or a small picture itself. */
+export type Photo = string | Jpeg;
+
+/** A call gives null if the photo cannot be decoded. */
 export interface ImagingThread {
-  shrinkPhoto(photo: string, shrinking: Shrinking): Promise<ShrunkPhoto | null>;
-  drawPage(photo: string, recipe: PageRecipe): Promise<Jpeg | null>;
+  shrinkPhoto(photo: Photo, shrinking: Shrinking): Promise<ShrunkPhoto | null>;
+  drawPage(photo: Photo, recipe: PageRecipe): Promise<Jpeg | null>;
 }
 
 /** Runs Skia away from the screen's thread. */

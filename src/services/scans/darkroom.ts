@@ -3,11 +3,11 @@ import { AppError } from '@/domain/errors';
 import type { PageSizeName } from '@/domain/geometry';
 import { once } from '@/domain/once';
 import type { ScanPage } from '@/domain/scan';
-import { planPage, type PagePlan } from '@/domain/scan-layout';
+import { planPage, type CroppedPhoto, type PagePlan } from '@/domain/scan-layout';
 import type { Lighting } from '@/engine/scan/lighting';
-import type { Imaging, Jpeg, Shrinking, ShrunkPhoto } from '../contracts/imaging';
+import type { Imaging, Jpeg, Photo, Shrinking, ShrunkPhoto } from '../contracts/imaging';
 import type { Engine } from '../engine/client';
-import { recipeFor, type Grade } from './recipe';
+import { recipeFor, TINY_PHOTO, type Grade } from './recipe';
 import { rawPhotoPath, smallPhotoPath } from './scan-folder';
 
 /** What shapes every page of a scan. */
@@ -20,8 +20,12 @@ export interface Finish {
 /** Makes pictures of pages. They are kept in memory only, the latest of each grade for each page. */
 export interface Darkroom {
   shrinkPhoto(location: string, shrinking: Shrinking): Promise<ShrunkPhoto>;
+  /** Starts on the thumbnail of a page whose corners are not known yet. */
+  prepare(pageId: string, small: Jpeg): void;
   /** Rejects as cancelled if the page has been asked for in another form before its turn comes. */
   picture(page: ScanPage, finish: Finish, grade: Grade): Promise<Jpeg>;
+  /** A crop of one of the camera's samples, with no filter. */
+  glimpse(sample: Jpeg, crop: CroppedPhoto): Promise<Jpeg>;
   /** Starts the threads before the first photo needs them. */
   warmUp(): void;
   forget(): void;
@@ -33,9 +37,9 @@ function decoded<T>(result: T | null): T {
 }
 
 export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
-  // A thread for each grade, so that a preview never waits for a print. Each holds one photo at a time.
-  const threads = { preview: once(() => imaging.startThread()), print: once(() => imaging.startThread()) };
-  const queues = { preview: pLimit(1), print: pLimit(1) };
+  // Whole photos are decoded on one thread, one at a time, so that a small picture never waits for them.
+  const threads = { wholePhotos: once(() => imaging.startThread()), smallCopies: once(() => imaging.startThread()) };
+  const queues = { thumbnail: pLimit(1), preview: pLimit(1), print: pLimit(1) };
   const slots = new Map<string, { key: string; result: Promise<unknown> }>();
 
   function latest<T>(slot: string, inputs: unknown, make: (isWanted: () => boolean) => Promise<T>): Promise<T> {
@@ -49,11 +53,24 @@ export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
     return result;
   }
 
-  async function lightingOf({ id, side, filter }: ScanPage, { corners }: PagePlan): Promise<Lighting | null> {
+  function tinyPhoto(id: string, small: Photo = smallPhotoPath(id)): Promise<Jpeg> {
+    return latest(`tiny ${id}`, null, () => threads.smallCopies().shrinkPhoto(small, TINY_PHOTO).then(decoded));
+  }
+
+  async function photoFor(id: string, grade: Grade): Promise<Photo> {
+    return { thumbnail: tinyPhoto, preview: smallPhotoPath, print: rawPhotoPath }[grade](id);
+  }
+
+  async function lightingOf(
+    { id, side, filter }: ScanPage,
+    { corners }: PagePlan,
+    grade: Grade,
+  ): Promise<Lighting | null> {
     if (filter === 'original') return null;
     const isCard = side !== 'none' && filter !== 'bw';
-    return latest(`lighting ${id}`, [corners, isCard], async () => {
-      const image = await engine.uploadFile(smallPhotoPath(id));
+    return latest(`${grade} lighting ${id}`, [corners, isCard], async () => {
+      const photo = await photoFor(id, grade);
+      const image = await (typeof photo === 'string' ? engine.uploadFile(photo) : engine.uploadBase64(photo.base64));
       return engine.run('measureLighting', { image, corners, isCard }).finally(() => engine.release(image));
     });
   }
@@ -63,17 +80,27 @@ export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
     const purposeLines = await Promise.all(
       finish.purposeLines.map((text) => engine.run('outlineText', { text, look: 'watermark' })),
     );
-    const recipe = recipeFor({ page, plan, purposeLines, lighting: await lightingOf(page, plan) }, grade);
-    const photo = grade === 'print' ? rawPhotoPath(page.id) : smallPhotoPath(page.id);
-    return decoded(await threads[grade]().drawPage(photo, recipe));
+    const isPrint = grade === 'print';
+    const lighting = await lightingOf(page, plan, isPrint ? 'preview' : grade);
+    const recipe = recipeFor({ page, plan, purposeLines, lighting }, grade);
+    const thread = isPrint ? threads.wholePhotos() : threads.smallCopies();
+    return decoded(await thread.drawPage(await photoFor(page.id, grade), recipe));
   }
 
   return {
-    shrinkPhoto: async (location, shrinking) => decoded(await threads.preview().shrinkPhoto(location, shrinking)),
+    shrinkPhoto: async (location, shrinking) => decoded(await threads.wholePhotos().shrinkPhoto(location, shrinking)),
+    prepare: (pageId, small) => void tinyPhoto(pageId, small),
     picture: (page, finish, grade) =>
       latest(`${grade} ${page.id}`, [page.corners, page.rotation, page.filter, finish], (isWanted) =>
         queues[grade](() => (isWanted() ? draw(page, finish, grade) : Promise.reject(new AppError('cancelled')))),
       ),
+    glimpse(sample, crop) {
+      const parts = { page: { ...crop, filter: 'original' }, plan: planPage(crop, 'a4'), lighting: null } as const;
+      return threads
+        .smallCopies()
+        .drawPage(sample, recipeFor({ ...parts, purposeLines: [] }, 'thumbnail'))
+        .then(decoded);
+    },
     warmUp: () => Object.values(threads).forEach((start) => start()),
     forget: () => slots.clear(),
   };

@@ -4,7 +4,7 @@ import type { Quad, Size } from '@/domain/geometry';
 import { FULL_FRAME, MAX_SCAN_PAGES, startingFilter, withPage, type ScanFilter, type ScanPage } from '@/domain/scan';
 import type { Inspection } from '@/engine/scan/inspect-photo';
 import type { FileStore } from '../contracts/file-store';
-import type { Shrinking, ShrunkPhoto } from '../contracts/imaging';
+import type { Jpeg, Shrinking, ShrunkPhoto } from '../contracts/imaging';
 import type { Engine } from '../engine/client';
 import { requireFreeSpace } from '../storage/checks';
 import type { Darkroom } from './darkroom';
@@ -32,6 +32,8 @@ export interface NewPhoto {
 /** What the camera sees. */
 export interface Sighting extends Inspection {
   photoSize: Size;
+  /** Draws the page that it found, if it found one. */
+  glimpse?(): Promise<Jpeg>;
 }
 
 export const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
@@ -50,8 +52,13 @@ export async function sight(
   retakes?: string,
 ): Promise<Sighting> {
   const photo = await darkroom.shrinkPhoto(sample, SAMPLE);
-  const known = store.state.getState().pages.filter(({ id }) => id !== retakes);
-  return { ...(await inspect(engine, photo, known)), photoSize: photo.original };
+  const { mode, pages } = store.state.getState();
+  const known = pages.filter(({ id }) => id !== retakes);
+  const seen = { ...(await inspect(engine, photo, known)), photoSize: photo.original };
+  if (!seen.foundCorners) return seen;
+  const side = mode === 'idCard' ? 'front' : 'none';
+  const crop = { photoSize: photo.original, corners: seen.foundCorners, rotation: 0, side } as const;
+  return { ...seen, glimpse: () => darkroom.glimpse(photo, crop) };
 }
 
 function keepPhoto({ files, darkroom }: IntakeTools, id: string, location: string, small: ShrunkPhoto): Promise<void> {
@@ -85,6 +92,7 @@ export async function addPhoto(tools: IntakeTools, photo: NewPhoto): Promise<str
   const [small] = await Promise.all([darkroom.shrinkPhoto(photo.location, SMALL_PHOTO), requireFreeSpace(files)]);
   // These ids sort by time, so the photos alone give the pages' first order.
   const id = uuid();
+  darkroom.prepare(id, small);
   const steps = [inspect(engine, small, []), keepPhoto(tools, id, photo.location, small)] as const;
   const [inspection] = await Promise.all(steps).catch(async (error: unknown) => {
     await Promise.allSettled(steps);

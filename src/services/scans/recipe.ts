@@ -6,14 +6,17 @@ import type { Lighting } from '@/engine/scan/lighting';
 import type { Outline } from '@/domain/lettering';
 import type { Encoding, PageRecipe, Shrinking, Toning } from '../contracts/imaging';
 
-/** A preview is drawn at once, from a small copy of the photo. A print is what the PDF holds. */
-export type Grade = 'preview' | 'print';
+/** Each is drawn from a larger copy of the photo than the one before. A print is what the PDF holds. */
+export const GRADES = ['thumbnail', 'preview', 'print'] as const;
+
+export type Grade = (typeof GRADES)[number];
 
 /** Serves the edge search, the previews and the crop editor. */
 export const SMALL_PHOTO: Shrinking = { longSide: 1400, quality: 88 };
+export const TINY_PHOTO: Shrinking = { longSide: 480, quality: 88 };
 
 export const MAX_PAGE_SIDE = 4096;
-const PREVIEW_SIDE = 760;
+export const LONG_SIDES = { thumbnail: 360, preview: 760 };
 const CARD_DPI = 400;
 /** A4 at 200 DPI. A sheet of another shape gets as many pixels. */
 const SHEET_PIXELS = 1654 * 2340;
@@ -63,7 +66,7 @@ function printSize({ page, plan: { points } }: RecipeParts, inPhoto: Size): Size
 }
 
 function encodingFor({ page, lighting }: RecipeParts, grade: Grade): Encoding {
-  if (grade === 'preview' || page.filter === 'bw') return ENCODINGS.unstored;
+  if (grade !== 'print' || page.filter === 'bw') return ENCODINGS.unstored;
   if (page.side !== 'none') return ENCODINGS.card;
   return lighting?.isPaper ? ENCODINGS.paper : ENCODINGS.picture;
 }
@@ -74,7 +77,7 @@ export function recipeFor(parts: RecipeParts, grade: Grade): PageRecipe {
   const exact =
     grade === 'print'
       ? printSize(parts, inPhoto)
-      : fitWithin(plan.points, { width: PREVIEW_SIDE, height: PREVIEW_SIDE });
+      : fitWithin(plan.points, { width: LONG_SIDES[grade], height: LONG_SIDES[grade] });
   const size = { width: Math.max(1, Math.round(exact.width)), height: Math.max(1, Math.round(exact.height)) };
   const enlargement = Math.max(size.width / inPhoto.width, size.height / inPhoto.height);
   const cornerRadius = (size.width * CARD_MM.cornerRadius) / CARD_MM.width;

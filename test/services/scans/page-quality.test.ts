@@ -1,6 +1,7 @@
 import { rgb } from 'pdf-lib';
 import { expect, test } from 'vitest';
 import { BLUE, findInk, RED } from '../../support/ink';
+import { readImage } from '../../support/make-image';
 import { asJpeg, INKS, photograph, placedImages, printed } from '../../support/printed-photos';
 import { pagePixels, readPdf } from '../../support/read-pdf';
 import { editPages, pick, save, scanningRuntime } from '../../support/scanning';
@@ -49,6 +50,23 @@ test('Enhanced whitens the paper in and out of shadow, keeps a blue stamp and a 
   const stamp = findInk(page, BLUE);
   expect(stamp.strongest).toBeGreaterThan(120);
   expect(Math.hypot(stamp.x - 450, stamp.y - 92)).toBeLessThan(3);
+});
+
+test.each(['thumbnail', 'preview'])('a %s is cropped and whitened as the saved page is', async (grade) => {
+  const runtime = await scanningRuntime();
+  await pick(runtime, [asJpeg(badlyLit)], { preferredFilter: 'enhanced' });
+  const [page] = runtime.scanner.state.getState().pages;
+  const { base64 } = await runtime.scanner.picture(page, { pageSize: 'a4', purposeLines: [] }, grade);
+  const picture = readImage(Buffer.from(base64, 'base64'));
+  const scale = picture.height / 842;
+  const levels = (box) =>
+    levelsIn(
+      picture,
+      box.map((points) => Math.round(points * scale)),
+    );
+  expect(levels(BOXES.shadedMargin).darkest).toBeGreaterThan(235);
+  expect(levels(BOXES.litMargin).darkest).toBeGreaterThan(235);
+  expect(levels(BOXES.solid).lightest).toBeLessThan(40);
 });
 
 test('B&W is one bit deep, keeps a black box solid, and fits in 80 KB', async () => {

@@ -37,7 +37,7 @@ export function CameraTray({ goTo }: { goTo: GoTo }): ReactNode {
     return (
       <View style={[layout.row, styles.inset]}>
         <View style={styles.card}>
-          <PagePicture page={pages[0]} grade="preview" label={t('sides.front')} />
+          <PagePicture page={pages[0]} grade="thumbnail" label={t('sides.front')} />
         </View>
         <Label type="hint" style={layout.fill}>
           {t('camera.turnOver')}

@@ -26,7 +26,7 @@ export function PagePicture({ page, grade, label }: PagePictureProps): ReactNode
           source={{ uri }}
           cachePolicy="none"
           contentFit="contain"
-          allowDownscaling={grade === 'preview'}
+          allowDownscaling={grade !== 'print'}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />

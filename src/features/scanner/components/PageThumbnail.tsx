@@ -28,7 +28,7 @@ export function PageThumbnail({ page, number, size, isCurrent, ...tappable }: Pa
       {...tappable}
       style={[size, styles.tile, { backgroundColor: card, borderColor: isCurrent ? brand : line }]}
     >
-      <PagePicture page={page} grade="preview" label={label} />
+      <PagePicture page={page} grade="thumbnail" label={label} />
       <View style={styles.number}>
         <Badge text={page.isBlurred ? `${number} !` : String(number)} tone={page.isBlurred ? 'caution' : 'muted'} />
       </View>

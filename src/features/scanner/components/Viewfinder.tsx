@@ -7,12 +7,15 @@ import { Measured } from '@/components/page/Measured';
 import { usePalette } from '@/components/palette';
 import { RADIUS } from '@/constants/theme';
 import { fitWithin, type Quad } from '@/domain/geometry';
+import type { Jpeg } from '@/services/contracts/imaging';
 import { VIEW_SHAPE } from '../viewfinder';
 import { CardGuide } from './CardGuide';
 import { EdgeOverlay } from './EdgeOverlay';
+import { Glimpse } from './Glimpse';
 
 interface ViewfinderProps {
   outline: Quad | null;
+  glimpse?: Jpeg;
   hint: string;
   hasCardGuide: boolean;
   hasTorch: boolean;
@@ -22,7 +25,8 @@ interface ViewfinderProps {
 }
 
 /** The camera runs for as long as this is mounted. */
-export function Viewfinder({ outline, hint, hasCardGuide, hasTorch, onCamera, onFailure }: ViewfinderProps): ReactNode {
+export function Viewfinder(props: ViewfinderProps): ReactNode {
+  const { outline, glimpse, hint, hasCardGuide, hasTorch, onCamera, onFailure } = props;
   const { card } = usePalette();
   const camera = useRef<CameraView>(null);
   useEffect(() => () => onCamera(null), [onCamera]);
@@ -49,6 +53,7 @@ export function Viewfinder({ outline, hint, hasCardGuide, hasTorch, onCamera, on
                   {hint}
                 </Label>
               </View>
+              {glimpse && <Glimpse picture={glimpse} {...size} />}
             </View>
           </View>
         );

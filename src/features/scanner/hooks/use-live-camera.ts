@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { showFailure } from '@/components/overlay/Toast';
 import { afterCapture, nextAim, NO_AIM, type AimStatus } from '@/domain/auto-capture';
 import type { Quad } from '@/domain/geometry';
+import { ignore } from '@/domain/ignore';
+import type { Jpeg } from '@/services/contracts/imaging';
 import { feel } from '@/services/haptics';
 import { useRuntime } from '@/services/runtime-context';
 import { operateCamera, type CameraOperator, type Exposure } from '@/services/scans/camera-operator';
@@ -41,16 +43,27 @@ interface Sight {
 
 const NO_SIGHT: Sight = { status: 'searching', outline: null };
 
-export function useLiveCamera(options: LiveCameraOptions): Sight & { isCapturing: boolean; capture(): void } {
+interface LiveCamera extends Sight {
+  isCapturing: boolean;
+  /** The latest capture's page, as the sample before it saw it. That is at hand sooner than the photo. */
+  glimpse?: Jpeg;
+  capture(): void;
+}
+
+export function useLiveCamera(options: LiveCameraOptions): LiveCamera {
   const { camera, isAutomatic, retakes, onCaptured } = options;
   const { scanner, files } = useRuntime();
   const operator = useRef<CameraOperator>(null);
   const aim = useRef(NO_AIM);
+  const lastSeen = useRef<Sighting>(null);
+  const [glimpse, setGlimpse] = useState<Jpeg>();
   const [sight, setSight] = useState(NO_SIGHT);
   const [isCapturing, setIsCapturing] = useState(false);
 
-  async function keep(location: string): Promise<void> {
+  async function keep(location: string, glimpsing?: Promise<Jpeg | undefined>): Promise<void> {
+    // Neither sign comes before the photo is taken, or the user would turn the page too soon.
     feel('light');
+    void glimpsing?.then(setGlimpse);
     const scan = scanner.state.getState();
     const expectedCorners = scan.mode === 'idCard' ? cardGuideIn : undefined;
     onCaptured(await scanner.addPhoto({ location, retakes, expectedCorners, preferredFilter: nextFilter(scan) }));
@@ -60,13 +73,17 @@ export function useLiveCamera(options: LiveCameraOptions): Sight & { isCapturing
     if (!operator.current || isCapturing) return;
     aim.current = afterCapture(aim.current);
     setIsCapturing(true);
+    setGlimpse(undefined);
+    const glimpsing = lastSeen.current?.glimpse?.().catch(ignore);
+    lastSeen.current = null;
     void operator.current
-      .capture(keep)
+      .capture((location) => keep(location, glimpsing))
       .catch(showFailure)
       .finally(() => setIsCapturing(false));
   }
 
   const onSample = useEffectEvent((seen: Sighting | null) => {
+    lastSeen.current = seen;
     if (seen) aim.current = nextAim(aim.current, seen, Date.now());
     const outline = seen?.foundCorners ? inView(seen.foundCorners, seen.photoSize) : null;
     setSight(seen ? { status: aim.current.status, outline } : NO_SIGHT);
@@ -81,8 +98,10 @@ export function useLiveCamera(options: LiveCameraOptions): Sight & { isCapturing
     return () => {
       started.stop();
       operator.current = null;
+      lastSeen.current = null;
+      setGlimpse(undefined);
     };
   }, [camera, files]);
 
-  return { ...(camera ? sight : NO_SIGHT), isCapturing, capture };
+  return { ...(camera ? sight : NO_SIGHT), isCapturing, glimpse, capture };
 }

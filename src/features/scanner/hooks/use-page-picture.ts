@@ -4,13 +4,14 @@ import { ignore } from '@/domain/ignore';
 import type { ScanPage } from '@/domain/scan';
 import { useRuntime } from '@/services/runtime-context';
 import type { Finish } from '@/services/scans/darkroom';
-import type { Grade } from '@/services/scans/recipe';
+import { GRADES, type Grade } from '@/services/scans/recipe';
+import { uriOf } from '../jpeg-uri';
 import { useFinish } from './use-scan';
 
 /** Prints wait until the user has stopped changing things for this long. */
 const SETTLING_MS = 500;
 
-/** A page's preview, and then its print if `finest` asks for it. After an edit, the old picture stays until then. */
+/** A page's picture in each grade in turn, up to `finest`. After an edit, the old picture stays until the first. */
 export function usePagePicture(page: ScanPage, finest: Grade): { uri?: string; isCurrent: boolean } {
   const { scanner } = useRuntime();
   const finish = useFinish();
@@ -21,16 +22,17 @@ export function usePagePicture(page: ScanPage, finest: Grade): { uri?: string; i
     async function show(grade: Grade): Promise<void> {
       if (!isWanted) return;
       try {
-        const { base64 } = await scanner.picture(page, finish, grade);
-        if (isWanted) setShown({ uri: `data:image/jpeg;base64,${base64}`, page, finish });
-        if (grade !== finest) setTimeout(() => void show(finest), SETTLING_MS);
+        const picture = await scanner.picture(page, finish, grade);
+        if (isWanted) setShown({ uri: uriOf(picture), page, finish });
+        const next = GRADES[GRADES.indexOf(grade) + 1];
+        if (grade !== finest) setTimeout(() => void show(next), next === 'print' ? SETTLING_MS : 0);
       } catch (error) {
         if (!isWanted) return;
         setShown({ page, finish });
         if (finest === 'print') showFailure(error);
       }
     }
-    void show('preview');
+    void show('thumbnail');
     return () => void (isWanted = false);
   }, [scanner, page, finish, finest]);
 

@@ -89,6 +89,7 @@ export function CaptureStep(props: CaptureStepProps): ReactNode {
         {hasCamera && access === 'granted' && !isCovered && (
           <Viewfinder
             outline={live.outline}
+            glimpse={live.glimpse}
             hint={t(live.status === 'searching' ? `aim.searching.${side}` : `aim.${live.status}`)}
             hasCardGuide={side !== 'none'}
             hasTorch={hasTorch}
