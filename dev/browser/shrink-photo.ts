@@ -5,11 +5,13 @@ import type { Shrinking, ShrunkPhoto } from '@/services/contracts/imaging';
 import { shrunkSize } from '@/services/imaging/shrink-photo';
 
 /** A JPEG can be decoded at any number of eighths of its size, in much less time. */
-async function decodeAtLeast(data: Uint8Array, { type, stored }: ImageHeader, scale: number): Promise<VideoFrame> {
+async function decodeAtLeast(data: Uint8Array, { type, stored }: ImageHeader, scale: number): Promise<ImageBitmap> {
   const scaled = (length: number): number => Math.ceil((length * Math.ceil(8 * scale)) / 8);
   const size = { desiredWidth: scaled(stored.width), desiredHeight: scaled(stored.height) };
   const decoder = new ImageDecoder({ data, type: `image/${type}`, ...size });
-  return (await decoder.decode().finally(() => decoder.close())).image;
+  const { image } = await decoder.decode().finally(() => decoder.close());
+  // Chromium does not free a frame that a worker has drawn on a canvas.
+  return createImageBitmap(image).finally(() => image.close());
 }
 
 /** The browser's decoder stands in for the native one that Skia has on a phone. */
