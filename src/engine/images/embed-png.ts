@@ -1,5 +1,4 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import { zlibSync } from 'fflate';
 import { PDFHexString, PDFName, type PDFContext, type PDFObject, type PDFRawStream } from 'pdf-lib';
 import type { Size } from '@/domain/geometry';
 import { MEGABYTE } from '@/domain/limits';
@@ -36,15 +35,26 @@ function rowsStream(context: PDFContext, rows: DeflatedRows, colorSpace: PDFObje
   });
 }
 
+/** For a whole picture, the platform's own deflate is twice as fast as fflate's quickest. */
+async function deflate(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  const source = new ReadableStream({
+    start(controller) {
+      controller.enqueue(bytes);
+      controller.close();
+    },
+  });
+  return new Uint8Array(await new Response(source.pipeThrough(new CompressionStream('deflate'))).arrayBuffer());
+}
+
 /** An image XObject of those channels of the pixels. */
-export function losslessStream(
+export async function losslessStream(
   context: PDFContext,
   pixels: Pixels,
   channels: Channels,
   colorSpace: PDFObject = colorSpaceFor(context, channels.count),
-): PDFRawStream {
+): Promise<PDFRawStream> {
   const { width, height } = pixels;
-  const data = zlibSync(predictedRows(pixels, channels), { level: 1 });
+  const data = await deflate(predictedRows(pixels, channels));
   return rowsStream(context, { width, height, data, channels: channels.count, bitDepth: 8 }, colorSpace);
 }
 
@@ -73,9 +83,9 @@ export async function pngStream(context: PDFContext, bytes: Uint8Array, header: 
   const needsMask = !isOpaque(pixels);
 
   if (needsMask || colorType & USES.alpha || bitDepth > 8 || header.isInterlaced || header.orientation !== 1) {
-    const stream = losslessStream(context, pixels, channels, colorSpace);
+    const stream = await losslessStream(context, pixels, channels, colorSpace);
     if (needsMask)
-      stream.dict.set(PDFName.of('SMask'), context.register(losslessStream(context, pixels, CHANNELS.alpha)));
+      stream.dict.set(PDFName.of('SMask'), context.register(await losslessStream(context, pixels, CHANNELS.alpha)));
     return stream;
   }
   const rows = { width, height, bitDepth, data: dataOf(chunks, 'IDAT'), channels: channels.count };

@@ -5,7 +5,7 @@ import { fractionsToPdf } from '@/domain/page-space';
 import { encodeJpeg } from '../images/codecs';
 import { embedImage } from '../images/embed';
 import { losslessStream } from '../images/embed-png';
-import { CHANNELS } from '../images/samples';
+import { CHANNELS, isFlat, isGrey } from '../images/samples';
 import { operands } from '../marks/drawing';
 import { pageSpaceOf } from '../marks/page-space';
 import { keyOf, setEntries } from '../pdf/objects';
@@ -15,8 +15,6 @@ import type { Pixels } from '../types';
 
 const DPI = 200;
 const MAX_PIXELS = 16_000_000;
-/** Text on paper repeats its neighbour in more of its pixels than this. A photo or a scan does not. */
-const FLAT_SHARE = 0.75;
 const SHAPE_KEYS = ['MediaBox', 'CropBox', 'Rotate', 'UserUnit'];
 
 /** One pixel more on each side takes the soft edges of letters too. */
@@ -30,17 +28,10 @@ function paintOut({ data, width, height }: Pixels, rect: Rect): void {
 }
 
 async function embedPixels(doc: PDFDocument, pixels: Pixels): Promise<PDFRef> {
-  const { data } = pixels;
-  let repeats = 0;
-  let isGrey = true;
-  for (let at = 4; at < data.length; at += 4) {
-    if (data[at + 1] === data[at - 3]) repeats++;
-    isGrey &&= data[at] === data[at + 1] && data[at] === data[at + 2];
-  }
-  if (repeats < (FLAT_SHARE * data.length) / 4) {
+  if (!isFlat(pixels)) {
     return (await embedImage(doc, await encodeJpeg(pixels, { quality: 85, progressive: false, baseline: true }))).ref;
   }
-  return doc.context.register(losslessStream(doc.context, pixels, isGrey ? CHANNELS.gray : CHANNELS.rgb));
+  return doc.context.register(await losslessStream(doc.context, pixels, isGrey(pixels) ? CHANNELS.gray : CHANNELS.rgb));
 }
 
 /** A new page of the same shape, which holds only a picture of `original` with the rects painted out. */
