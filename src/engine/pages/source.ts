@@ -1,6 +1,6 @@
-import { PDFBool, type PDFDict, type PDFDocument } from 'pdf-lib';
+import type { PDFDict, PDFDocument } from 'pdf-lib';
 import { AppError } from '@/domain/errors';
-import { dictAt, valueAt } from '../pdf/objects';
+import { isDrawnFromXfa } from '../pdf/fields';
 import { settleInheritance } from '../pdf/page-tree';
 import { createResourcePruner } from '../pdf/resources';
 import { remember } from '../remember';
@@ -13,9 +13,7 @@ export interface Source {
 }
 
 export function toSource(doc: PDFDocument): Source {
-  // Such a form's pages say only "Please wait". All that it holds would be lost with its XFA.
-  const isDrawnFromXfa = valueAt(doc.catalog, 'NeedsRendering') === PDFBool.True;
-  if (isDrawnFromXfa && valueAt(dictAt(doc.catalog, 'AcroForm'), 'XFA')) throw new AppError('xfaOnlyForm');
+  if (isDrawnFromXfa(doc)) throw new AppError('xfaOnlyForm');
   const pages = doc.getPages().map((page) => page.node);
   pages.forEach(settleInheritance);
   return { doc, pages, pruneResources: createResourcePruner() };

@@ -1,7 +1,7 @@
-import { PDFBool, type PDFDocument } from 'pdf-lib';
+import type { PDFDocument } from 'pdf-lib';
 import { failingAs } from '@/domain/errors';
 import { includesAscii } from '../pdf/bytes';
-import { valueAt } from '../pdf/objects';
+import { isDrawnFromXfa } from '../pdf/fields';
 import { openPdf } from '../pdf/open';
 import { editPdf } from '../pdf/save';
 import { withPdfium } from '../pdfium/document';
@@ -25,10 +25,8 @@ async function countEarlierRevisions(source: PdfSource): Promise<number> {
   return Math.max(0, sections - (isBornWithTwo ? 2 : 1));
 }
 
-/** A form that is drawn from its XFA shows it, and would be lost without it. */
-function kindsIn({ catalog }: PDFDocument): RemovableKind[] {
-  const showsXfa = valueAt(catalog, 'NeedsRendering') === PDFBool.True;
-  return (Object.keys(HIDDEN_KINDS) as RemovableKind[]).filter((kind) => kind !== 'xfa' || !showsXfa);
+function kindsIn(doc: PDFDocument): RemovableKind[] {
+  return (Object.keys(HIDDEN_KINDS) as RemovableKind[]).filter((kind) => kind !== 'xfa' || !isDrawnFromXfa(doc));
 }
 
 export function findHiddenData({ source }: { source: PdfSource }): Promise<Finding[]> {
