@@ -67,6 +67,23 @@ test('an engine that dies mid-job fails the job clearly, and the viewer beneath 
   expect(pageTexts(bytes, PASSWORD)).toHaveLength(40);
 });
 
+test('a document that could not be read opens at Try again', async ({ page }) => {
+  await launch(page);
+  await importPdfs(page, { 'Lease.pdf': await makePdf({ pages: 2 }) });
+  const mend = await page.evaluateHandle(() => {
+    const { files } = globalThis.runtime;
+    const { readBase64 } = files;
+    files.readBase64 = () => Promise.reject(new Error('Input/output error'));
+    return () => (files.readBase64 = readBase64);
+  });
+  await button(page, 'Lease').click();
+  await expect(page.getByText('This document did not open')).toBeVisible();
+
+  await mend.evaluate((run) => run());
+  await button(page, 'Try again').click();
+  await expect(picture(page, 1)).toBeInViewport();
+});
+
 for (const harm of ['deleted', 'damaged']) {
   test(`a database that was ${harm} is rebuilt from the files at the next launch`, async ({ page }) => {
     await launch(page);

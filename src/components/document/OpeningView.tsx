@@ -25,6 +25,6 @@ export function OpeningView({ opening }: { opening: Exclude<Opening, { phase: 'o
     case 'locked':
       return <LockedDocument unlock={opening.unlock} />;
     case 'failed':
-      return <FailureState title={t('cannotOpen')} failure={opening.failure} />;
+      return <FailureState title={t('cannotOpen')} failure={opening.failure} onRetry={opening.retry} />;
   }
 }

@@ -10,7 +10,7 @@ export type Opening =
   | { phase: 'loading' }
   /** `unlock` resolves to false for a wrong password. */
   | { phase: 'locked'; unlock(password: string): Promise<boolean> }
-  | { phase: 'failed'; failure: Failure }
+  | { phase: 'failed'; failure: Failure; retry?(): void }
   | { phase: 'open'; document: OpenDocument };
 
 const LOADING: Opening = { phase: 'loading' };
@@ -32,6 +32,7 @@ export function useOpenDocument(record: DocumentRecord, { startsAtTop = false } 
     let isCurrent = true;
     let lease: Promise<DocumentLease>;
     const show = (opening: Opening): void => (isCurrent ? setLatest({ filePath, opening }) : undefined);
+    const giveUp = (): void => void lease.then(({ release }) => release(), ignore);
 
     async function unlock(password?: string): Promise<boolean> {
       try {
@@ -43,15 +44,22 @@ export function useOpenDocument(record: DocumentRecord, { startsAtTop = false } 
         return true;
       } catch (error) {
         const isLocked = hasCode(error, 'passwordRequired', 'wrongPassword');
-        show(isLocked ? { phase: 'locked', unlock } : { phase: 'failed', failure: toFailure(error) });
+        const retry = (): void => reopen(password);
+        show(isLocked ? { phase: 'locked', unlock } : { phase: 'failed', failure: toFailure(error), retry });
         return !isLocked;
       }
+    }
+
+    function reopen(password?: string): void {
+      giveUp();
+      show(LOADING);
+      void unlock(password);
     }
 
     void unlock(knownPassword.current);
     return () => {
       isCurrent = false;
-      lease.then(({ release }) => release(), ignore);
+      giveUp();
     };
   }, [filePath, life]);
 

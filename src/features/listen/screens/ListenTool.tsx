@@ -11,7 +11,11 @@ import { Reader } from '../components/Reader';
 export function ListenTool({ document }: DocumentToolProps): ReactNode {
   const runtime = useRuntime();
   const { sessionId, record } = document;
-  const { data: start, error } = useQuery({
+  const {
+    data: start,
+    error,
+    refetch: retry,
+  } = useQuery({
     queryKey: ['listeningStart', sessionId],
     queryFn: () => findStart(runtime, document),
     gcTime: 0,
@@ -22,7 +26,7 @@ export function ListenTool({ document }: DocumentToolProps): ReactNode {
       {start ? (
         <Reader key={sessionId} document={document} start={start} />
       ) : (
-        <OpeningView opening={error ? { phase: 'failed', failure: toFailure(error) } : { phase: 'loading' }} />
+        <OpeningView opening={error ? { phase: 'failed', failure: toFailure(error), retry } : { phase: 'loading' }} />
       )}
     </ToolFrame>
   );

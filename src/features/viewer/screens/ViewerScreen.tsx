@@ -21,7 +21,7 @@ function Deleted(): ReactNode {
 }
 
 export function ViewerScreen({ route: { params } }: ScreenProps<'viewer'>): ReactNode {
-  const { data: record, status, error } = useDocumentRecord(params.documentId);
+  const { data: record, status, error, refetch: retry } = useDocumentRecord(params.documentId);
   return (
     <Screen background="card">
       {record && record.deletedAt === null ? (
@@ -31,7 +31,7 @@ export function ViewerScreen({ route: { params } }: ScreenProps<'viewer'>): Reac
           <TitleBar />
           {status === 'pending' && <OpeningView opening={{ phase: 'loading' }} />}
           {status === 'error' && (
-            <OpeningView opening={{ phase: 'failed', failure: toFailure(error, 'storageFailed') }} />
+            <OpeningView opening={{ phase: 'failed', failure: toFailure(error, 'storageFailed'), retry }} />
           )}
           {status === 'success' && <Deleted />}
         </>
