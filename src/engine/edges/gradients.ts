@@ -1,5 +1,5 @@
 import { larger } from '../images/morphology';
-import { firstOf, pairOf, secondOf, type Pair } from './pairs';
+import { firstOf, pairOf, secondOf, sumOfSquares, type Pair } from './pairs';
 import type { Planes } from './planes';
 
 /** Each pixel's Sobel gradient as a pair, across and down, from the plane that changes most. A step of 1% gives 40. */
@@ -14,16 +14,14 @@ function withFadedInk({ light, paper }: Planes): Int16Array {
   return faded;
 }
 
-const energyOf = (across: number, down: number): number => (Math.imul(across, across) + Math.imul(down, down)) | 0;
-
 /** `a < b ? ifLess : otherwise`, with no branch. */
 const choose = (a: number, b: number, ifLess: Pair, otherwise: Pair): Pair =>
   otherwise ^ ((otherwise ^ ifLess) & ((a - b) >> 31));
 
 function strongest(across: number, down: number, hueAcross: Pair, hueDown: Pair): Pair {
-  const light = energyOf(across, down);
-  const red = energyOf(firstOf(hueAcross), firstOf(hueDown));
-  const blue = energyOf(secondOf(hueAcross), secondOf(hueDown));
+  const light = sumOfSquares(across, down);
+  const red = sumOfSquares(firstOf(hueAcross), firstOf(hueDown));
+  const blue = sumOfSquares(secondOf(hueAcross), secondOf(hueDown));
   const lightOrRed = choose(light, red, pairOf(firstOf(hueAcross), firstOf(hueDown)), pairOf(across, down));
   return choose(larger(light, red), blue, pairOf(secondOf(hueAcross), secondOf(hueDown)), lightOrRed);
 }

@@ -10,8 +10,8 @@ export const firstOf = (pair: Pair): number => (pair << 16) >> 16;
 
 export const secondOf = (pair: Pair): number => (pair + 0x8000) >> 16;
 
-export function squaredLength(pair: Pair): number {
-  return (Math.imul(firstOf(pair), firstOf(pair)) + Math.imul(secondOf(pair), secondOf(pair))) | 0;
-}
+export const sumOfSquares = (a: number, b: number): number => (Math.imul(a, a) + Math.imul(b, b)) | 0;
+
+export const squaredLength = (pair: Pair): number => sumOfSquares(firstOf(pair), secondOf(pair));
 
 export const dot = (pair: Pair, x: number, y: number): number => firstOf(pair) * x + secondOf(pair) * y;

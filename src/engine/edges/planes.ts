@@ -1,5 +1,6 @@
 import type { Size } from '@/domain/geometry';
 import { larger, withoutMarks } from '../images/morphology';
+import { wordsOf } from '../images/samples';
 import type { Pixels } from '../types';
 import { firstOf, pairOf, secondOf } from './pairs';
 
@@ -64,7 +65,7 @@ function shrink(photo: Pixels): Colours {
   const height = Math.ceil(photo.height / scale) | 0;
   const columns = spreadOver(photo.width, 3 * width);
   const rows = spreadOver(photo.height, 3 * height).map((y) => y * photo.width);
-  const source = new Int32Array(photo.data.buffer, photo.data.byteOffset, photo.width * photo.height);
+  const source = wordsOf(photo);
   const small = { width, height, light: new Int16Array(width * height), hue: new Int32Array(width * height) };
   for (let y = 0; y < height; y++) shrinkRow(source, rows, columns, small, y);
   return small;

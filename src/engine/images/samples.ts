@@ -15,7 +15,7 @@ export const CHANNELS = {
 export type Channels = (typeof CHANNELS)[keyof typeof CHANNELS];
 
 /** One number a pixel, with red lowest. */
-function wordsOf({ data, width, height }: Pixels): Int32Array {
+export function wordsOf({ data, width, height }: Pixels): Int32Array {
   return new Int32Array(data.buffer, data.byteOffset, width * height);
 }
 

@@ -1,4 +1,5 @@
 import { crc32 } from '@exodus/bytes/crc.js';
+import { wordsOf } from '../images/samples';
 import { joinBytes } from '../pdf/bytes';
 import type { Pixels } from '../types';
 import { Palette } from './palette';
@@ -47,8 +48,9 @@ function addRow(deflater: RunDeflater, palette: Palette, row: Int32Array, adler:
  * A page of text is mostly bare paper in a few inks, so coding its runs gives a crisp picture in a fraction of JPEG's
  * time. Null for a page that is too busy for that, such as a scan. Transparency is left out.
  */
-export function encodePaperPng({ data, width, height }: Pixels): Uint8Array | null {
-  const pixels = new Int32Array(data.buffer, data.byteOffset, width * height);
+export function encodePaperPng(picture: Pixels): Uint8Array | null {
+  const { width, height } = picture;
+  const pixels = wordsOf(picture);
   const palette = new Palette();
   const deflater = new RunDeflater(new Uint8Array(budgetFor(pixels.length) + CLOSING_BYTES));
   let adler: number | null = 1;

@@ -7,7 +7,7 @@ import { planPage, type CroppedPhoto, type PagePlan } from '@/domain/scan-layout
 import type { Lighting } from '@/engine/scan/lighting';
 import type { Imaging, Jpeg, Photo, Shrinking, ShrunkPhoto } from '../contracts/imaging';
 import type { Engine } from '../engine/client';
-import { recipeFor, TINY_PHOTO, type Grade } from './recipe';
+import { recipeFor, SAMPLE, TINY_PHOTO, type Grade } from './recipe';
 import { rawPhotoPath, smallPhotoPath } from './scan-folder';
 
 /** What shapes every page of a scan. */
@@ -20,6 +20,7 @@ export interface Finish {
 /** Makes pictures of pages. They are kept in memory only, the latest of each grade for each page. */
 export interface Darkroom {
   shrinkPhoto(location: string, shrinking: Shrinking): Promise<ShrunkPhoto>;
+  shrinkSample(location: string): Promise<ShrunkPhoto>;
   /** Starts on the thumbnail of a page whose corners are not known yet. */
   prepare(pageId: string, small: Jpeg): void;
   /** Rejects as cancelled if the page has been asked for in another form before its turn comes. */
@@ -37,8 +38,8 @@ function decoded<T>(result: T | null): T {
 }
 
 export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
-  // Whole photos are decoded on one thread, one at a time, so that a small picture never waits for them.
-  const threads = { wholePhotos: once(() => imaging.startThread()), smallCopies: once(() => imaging.startThread()) };
+  // The pages' photos are decoded on one thread, one at a time, so that nothing for the screen waits for them.
+  const threads = { photos: once(() => imaging.startThread()), screen: once(() => imaging.startThread()) };
   const queues = { thumbnail: pLimit(1), preview: pLimit(1), print: pLimit(1) };
   const slots = new Map<string, { key: string; result: Promise<unknown> }>();
 
@@ -54,7 +55,7 @@ export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
   }
 
   function tinyPhoto(id: string, small: Photo = smallPhotoPath(id)): Promise<Jpeg> {
-    return latest(`tiny ${id}`, null, () => threads.smallCopies().shrinkPhoto(small, TINY_PHOTO).then(decoded));
+    return latest(`tiny ${id}`, null, () => threads.screen().shrinkPhoto(small, TINY_PHOTO).then(decoded));
   }
 
   async function photoFor(id: string, grade: Grade): Promise<Photo> {
@@ -83,12 +84,13 @@ export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
     const isPrint = grade === 'print';
     const lighting = await lightingOf(page, plan, isPrint ? 'preview' : grade);
     const recipe = recipeFor({ page, plan, purposeLines, lighting }, grade);
-    const thread = isPrint ? threads.wholePhotos() : threads.smallCopies();
+    const thread = isPrint ? threads.photos() : threads.screen();
     return decoded(await thread.drawPage(await photoFor(page.id, grade), recipe));
   }
 
   return {
-    shrinkPhoto: async (location, shrinking) => decoded(await threads.wholePhotos().shrinkPhoto(location, shrinking)),
+    shrinkPhoto: async (location, shrinking) => decoded(await threads.photos().shrinkPhoto(location, shrinking)),
+    shrinkSample: async (location) => decoded(await threads.screen().shrinkPhoto(location, SAMPLE)),
     prepare: (pageId, small) => void tinyPhoto(pageId, small),
     picture: (page, finish, grade) =>
       latest(`${grade} ${page.id}`, [page.corners, page.rotation, page.filter, finish], (isWanted) =>
@@ -97,7 +99,7 @@ export function createDarkroom(engine: Engine, imaging: Imaging): Darkroom {
     glimpse(sample, crop) {
       const parts = { page: { ...crop, filter: 'original' }, plan: planPage(crop, 'a4'), lighting: null } as const;
       return threads
-        .smallCopies()
+        .screen()
         .drawPage(sample, recipeFor({ ...parts, purposeLines: [] }, 'thumbnail'))
         .then(decoded);
     },

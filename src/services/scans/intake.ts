@@ -36,7 +36,6 @@ export interface Sighting extends Inspection {
   glimpse?(): Promise<Jpeg>;
 }
 
-export const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
 /** 16 megapixels. A larger photo adds nothing to a page, and could exhaust a phone each time that it is decoded. */
 const LARGEST_RAW_PHOTO: Shrinking = { longSide: 4672, quality: 95 };
 
@@ -51,7 +50,7 @@ export async function sight(
   sample: string,
   retakes?: string,
 ): Promise<Sighting> {
-  const photo = await darkroom.shrinkPhoto(sample, SAMPLE);
+  const photo = await darkroom.shrinkSample(sample);
   const { mode, pages } = store.state.getState();
   const known = pages.filter(({ id }) => id !== retakes);
   const seen = { ...(await inspect(engine, photo, known)), photoSize: photo.original };

@@ -13,6 +13,7 @@ export type Grade = (typeof GRADES)[number];
 
 /** Serves the edge search, the previews and the crop editor. */
 export const SMALL_PHOTO: Shrinking = { longSide: 1400, quality: 88 };
+export const SAMPLE: Shrinking = { longSide: 720, quality: 85 };
 export const TINY_PHOTO: Shrinking = { longSide: 480, quality: 88 };
 
 export const MAX_PAGE_SIDE = 4096;

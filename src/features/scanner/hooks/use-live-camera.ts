@@ -8,7 +8,8 @@ import type { Jpeg } from '@/services/contracts/imaging';
 import { feel } from '@/services/haptics';
 import { useRuntime } from '@/services/runtime-context';
 import { operateCamera, type CameraOperator, type Exposure } from '@/services/scans/camera-operator';
-import { SAMPLE, type Sighting } from '@/services/scans/intake';
+import type { Sighting } from '@/services/scans/intake';
+import { SAMPLE } from '@/services/scans/recipe';
 import { nextFilter } from '../next-filter';
 import { cardGuideIn, inView } from '../viewfinder';
 
