@@ -1,6 +1,7 @@
 import type { Pixels } from '../types';
 import type { Orientation } from './exif';
 import type { ImageHeader } from './header';
+import { wordsOf } from './samples';
 
 /** The PDF matrix that takes the stored picture's unit square onto the upright one. */
 export const UPRIGHT_MATRIX: Record<Orientation, number[]> = {
@@ -20,8 +21,8 @@ export function turnUpright(stored: Pixels, { orientation, width, height }: Imag
   const [a, b, c, d, e, f] = UPRIGHT_MATRIX[orientation];
   const origin = e * (width - 1) + (1 - d - f) * (height - 1) * width + c * (width - 1);
   const [perColumn, perRow] = [a - b * width, d * width - c];
-  const source = new Uint32Array(stored.data.buffer, stored.data.byteOffset, width * height);
-  const upright = new Uint32Array(source.length);
+  const source = wordsOf(stored);
+  const upright = new Int32Array(source.length);
   for (let row = 0, from = 0; row < stored.height; row++) {
     for (let column = 0; column < stored.width; column++) {
       upright[origin + column * perColumn + row * perRow] = source[from++];

@@ -24,9 +24,13 @@ export function isOpaque({ data }: Pixels): boolean {
   return true;
 }
 
+export function isGreyWord(word: number): boolean {
+  return ((word ^ (word >> 8)) & 0xffff) === 0;
+}
+
 export function isGrey(pixels: Pixels): boolean {
   const words = wordsOf(pixels);
-  for (let at = 0; at < words.length; at++) if ((words[at] ^ (words[at] >> 8)) & 0xffff) return false;
+  for (let at = 0; at < words.length; at++) if (!isGreyWord(words[at])) return false;
   return true;
 }
 

@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { jpegUri } from '@/domain/jpeg-uri';
 import type { Pixels } from '../types';
 
 const SCREEN_QUALITY = 0.9;
@@ -8,5 +9,5 @@ export async function toScreenUri({ data, width, height }: Pixels): Promise<stri
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d', { willReadFrequently: true })?.putImageData(new ImageData(data, width, height), 0, 0);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: SCREEN_QUALITY });
-  return `data:image/jpeg;base64,${toBase64(new Uint8Array(await jpeg.arrayBuffer()))}`;
+  return jpegUri(toBase64(new Uint8Array(await jpeg.arrayBuffer())));
 }

@@ -1,10 +1,12 @@
+import { isGreyWord } from '../images/samples';
+
 const MAX_COLORS = 256;
 const GREY_SHADES = 64;
 const CHANNEL_SHADES = 32;
 
 /** Greys that differ by under 4 of 255 share a key, and colours that differ by under 8. */
 function keyOf(pixel: number): number {
-  if (((pixel ^ (pixel >> 8)) & 0xffff) === 0) return (pixel & 0xff) >> 2;
+  if (isGreyWord(pixel)) return (pixel & 0xff) >> 2;
   return GREY_SHADES + (((pixel >> 3) & 0x1f) | ((pixel >> 6) & 0x3e0) | ((pixel >> 9) & 0x7c00));
 }
 

@@ -1,4 +1,5 @@
 import { POINTS_PER_INCH } from '@/domain/geometry';
+import { jpegUri } from '@/domain/jpeg-uri';
 import type { PageScript } from '@/engine/text/script';
 import type { OpenDocument } from '../documents/open-documents';
 import type { Runtime } from '../runtime';
@@ -29,7 +30,7 @@ export function openScript({ engine, textRecognizer }: Runtime, { sessionId, pag
     const { width, height } = pageSizes[page - 1];
     const dpi = (RECOGNITION_PIXELS / Math.max(width, height)) * POINTS_PER_INCH;
     const { bytes } = await engine.run('pageToImage', { sessionId, page, format: 'jpg', dpi });
-    return `data:image/jpeg;base64,${await engine.downloadBase64(bytes).finally(() => engine.release(bytes))}`;
+    return jpegUri(await engine.downloadBase64(bytes).finally(() => engine.release(bytes)));
   }
 
   async function load(page: number): Promise<PageScript> {

@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { layout } from '@/components/layout';
 import { FIXED, SHADOW } from '@/constants/theme';
 import { fitWithin, type Size } from '@/domain/geometry';
+import { jpegUri } from '@/domain/jpeg-uri';
 import type { Jpeg } from '@/services/contracts/imaging';
-import { uriOf } from '../jpeg-uri';
 
 /** About as long as the photo takes to become a page. */
 const STAY_MS = 500;
@@ -37,7 +37,7 @@ export function Glimpse({ picture, width, height }: Size & { picture: Jpeg }): R
       <Animated.View style={dropping}>
         <View style={[SHADOW.floating, styles.frame]}>
           <Image
-            source={{ uri: uriOf(picture) }}
+            source={{ uri: jpegUri(picture.base64) }}
             cachePolicy="none"
             accessibilityLabel={t('camera.taken')}
             style={size}

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { showFailure } from '@/components/overlay/Toast';
 import { ignore } from '@/domain/ignore';
+import { jpegUri } from '@/domain/jpeg-uri';
 import type { ScanPage } from '@/domain/scan';
 import { useRuntime } from '@/services/runtime-context';
 import type { Finish } from '@/services/scans/darkroom';
 import { GRADES, type Grade } from '@/services/scans/recipe';
-import { uriOf } from '../jpeg-uri';
 import { useFinish } from './use-scan';
 
 /** Prints wait until the user has stopped changing things for this long. */
@@ -23,7 +23,7 @@ export function usePagePicture(page: ScanPage, finest: Grade): { uri?: string; i
       if (!isWanted) return;
       try {
         const picture = await scanner.picture(page, finish, grade);
-        if (isWanted) setShown({ uri: uriOf(picture), page, finish });
+        if (isWanted) setShown({ uri: jpegUri(picture.base64), page, finish });
         const next = GRADES[GRADES.indexOf(grade) + 1];
         if (grade !== finest) setTimeout(() => void show(next), next === 'print' ? SETTLING_MS : 0);
       } catch (error) {

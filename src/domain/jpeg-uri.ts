@@ -1,0 +1,3 @@
+export function jpegUri(base64: string): string {
+  return `data:image/jpeg;base64,${base64}`;
+}
